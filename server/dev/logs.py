@@ -1,0 +1,14 @@
+import logging
+
+import structlog
+
+
+def configure_console_logs() -> None:
+    """Print warnings and errors only, with full exception messages."""
+    structlog.configure(
+        processors=[
+            structlog.processors.add_log_level,
+            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback),
+        ],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+    )

@@ -1,0 +1,10 @@
+from dev.seed.gyms import seed_gyms
+from dev.seed.training import seed_training_logs
+from underhook.core.context import AppContext
+
+
+async def seed_database(context: AppContext) -> None:
+    """Fill an empty database in one transaction, with dates relative to today."""
+    async with context.database.begin_transaction() as session:
+        seed = await seed_gyms(session)
+        await seed_training_logs(session, seed)

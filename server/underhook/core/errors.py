@@ -1,0 +1,56 @@
+from enum import StrEnum, auto
+
+from underhook.core.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    """The app maps each member to translated text in src/i18n/*/errors.ts."""
+
+    ALREADY_IN_GYM = auto()
+    FORBIDDEN = auto()
+    FUTURE_DATE = auto()
+    GYM_REQUIRED = auto()
+    INTERNAL_ERROR = auto()
+    INVALID_REQUEST = auto()
+    INVITE_CODE_INVALID = auto()
+    MAIL_UNAVAILABLE = auto()
+    NOT_FOUND = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    RATE_LIMITED = auto()
+    SERVICE_UNAVAILABLE = auto()
+    SIGN_IN_CODE_EXPIRED = auto()
+    SIGN_IN_CODE_INVALID = auto()
+    SIGN_IN_CODE_VOIDED = auto()
+    TRAINING_LOG_DELETED = auto()
+    UNAUTHENTICATED = auto()
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+    field_errors: dict[str, str]
+
+
+class ApiError(Exception):
+    def __init__(
+        self,
+        status_code: int,
+        code: ErrorCode,
+        message: str,
+        field_errors: dict[str, str] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.status_code = status_code
+        self.body = ErrorResponse(code=code, message=message, field_errors=field_errors or {})
+
+
+class NotFoundError(ApiError):
+    """The resource is missing, or hidden from the caller."""
+
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        super().__init__(404, ErrorCode.NOT_FOUND, f"{resource_name} {resource_id} was not found")
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(403, ErrorCode.FORBIDDEN, message)

@@ -1,0 +1,43 @@
+from fastapi import APIRouter
+
+from underhook.core.context import ClientAddress, Context, Transaction
+from underhook.core.errors import ApiError, ErrorCode
+from underhook.core.pagination import Page, PageQuery
+from underhook.core.schemas import SearchQuery
+from underhook.features.accounts.access import CurrentCaller, CurrentMember
+from underhook.features.accounts.schemas import GymResponse, PersonResponse
+from underhook.features.accounts.service import build_gym_response
+from underhook.features.gyms import service
+from underhook.features.gyms.schemas import CreateGymRequest, JoinGymRequest
+
+router = APIRouter(tags=["gyms"])
+
+
+@router.post("/gyms", status_code=201)
+async def create_gym(
+    session: Transaction, caller: CurrentCaller, body: CreateGymRequest
+) -> GymResponse:
+    gym = await service.create_gym(session, caller.id, body)
+    return build_gym_response(gym, caller.id)
+
+
+@router.post("/gyms/join")
+async def join_gym(
+    context: Context, caller: CurrentCaller, client_address: ClientAddress, body: JoinGymRequest
+) -> GymResponse:
+    async with context.database.begin_transaction() as session:
+        gym = await service.find_gym_by_invite_code(
+            session, caller.id, body.invite_code, client_address
+        )
+        if gym:
+            await service.join_gym(session, caller.id, gym, body)
+            return build_gym_response(gym, caller.id)
+    # Raised after the commit, so that the failure is counted.
+    raise ApiError(404, ErrorCode.INVITE_CODE_INVALID, "inviteCode matches no gym")
+
+
+@router.get("/members")
+async def list_members(
+    session: Transaction, member: CurrentMember, page: PageQuery, search: SearchQuery = ""
+) -> Page[PersonResponse]:
+    return await service.list_members(session, member.gym_id, search, page)

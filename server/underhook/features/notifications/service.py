@@ -1,0 +1,72 @@
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from underhook.core.clock import get_utc_now
+from underhook.core.errors import NotFoundError
+from underhook.core.pagination import Page, PageRequest, fetch_page
+from underhook.features.notifications.contents import NotificationContent
+from underhook.features.notifications.models import Notification
+from underhook.features.notifications.schemas import NotificationResponse
+
+
+def notify_users(
+    session: AsyncSession,
+    user_ids: Iterable[UUID],
+    content: NotificationContent,
+    actor_id: UUID | None = None,
+) -> None:
+    """Notify each of `user_ids` once, except `actor_id`, who caused the event."""
+    session.add_all(
+        Notification(user_id=user_id, actor_id=actor_id, content=content.model_dump(mode="json"))
+        for user_id in set(user_ids) - {actor_id}
+    )
+
+
+async def list_notifications(
+    session: AsyncSession, user_id: UUID, page: PageRequest
+) -> Page[NotificationResponse]:
+    statement = (
+        select(Notification)
+        .where(Notification.user_id == user_id)
+        .options(joinedload(Notification.actor))
+    )
+    notifications, next_cursor = await fetch_page(
+        session, statement, page, [Notification.created_at, Notification.id], descending=True
+    )
+    items = [NotificationResponse.model_validate(notification) for notification in notifications]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def count_unread_notifications(session: AsyncSession, user_id: UUID) -> int:
+    result = await session.execute(
+        select(func.count()).where(Notification.user_id == user_id, Notification.read_at.is_(None))
+    )
+    return result.scalar_one()
+
+
+async def mark_notification_read(
+    session: AsyncSession, user_id: UUID, notification_id: UUID
+) -> None:
+    notification = await session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user_id:
+        raise NotFoundError("Notification", notification_id)
+    notification.read_at = notification.read_at or get_utc_now()
+
+
+async def mark_notifications_read(
+    session: AsyncSession, user_id: UUID, created_until: datetime
+) -> None:
+    await session.execute(
+        update(Notification)
+        .where(
+            Notification.user_id == user_id,
+            Notification.read_at.is_(None),
+            Notification.created_at <= created_until,
+        )
+        .values(read_at=get_utc_now())
+    )

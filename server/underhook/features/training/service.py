@@ -1,0 +1,91 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from underhook.core.clock import get_utc_now
+from underhook.core.errors import ApiError, ErrorCode
+from underhook.core.text import normalize_search_text
+from underhook.features.accounts.authentication import Caller
+from underhook.features.accounts.models import User
+from underhook.features.accounts.service import lock_user, set_streak
+from underhook.features.training import rules
+from underhook.features.training.access import find_own_log
+from underhook.features.training.models import Roll, TrainingLog, TrainingLogTombstone
+from underhook.features.training.schemas import TrainingLogRequest
+from underhook.features.xp_ledger.models import XpSourceType
+from underhook.features.xp_ledger.service import Award, remove_award, set_award
+
+
+async def save_log(
+    session: AsyncSession, caller: Caller, log_id: UUID, request: TrainingLogRequest
+) -> TrainingLog:
+    """Create or replace a log. A repeated or late request changes nothing."""
+    require_not_future(request.date)
+    user = await lock_user(session, caller.id)
+    if await session.get(TrainingLogTombstone, (user.id, log_id)):
+        raise ApiError(410, ErrorCode.TRAINING_LOG_DELETED, f"Training log {log_id} was deleted")
+
+    log = await find_own_log(session, caller, log_id)
+    if log is None:
+        log = TrainingLog(id=log_id, user_id=user.id, gym_id=user.gym_id)
+    elif request.edited_at and request.edited_at <= log.edited_at:
+        return log
+
+    apply_request(log, request)
+    session.add(log)
+    await set_award(session, user, XpSourceType.TRAINING_LOG, log.id, build_award(log))
+    await replay_streak(session, user)
+    return log
+
+
+async def delete_log(session: AsyncSession, caller: Caller, log_id: UUID) -> None:
+    """Delete a log. An unused `log_id` also gets a tombstone, since its upload may be late."""
+    user = await lock_user(session, caller.id)
+    log = await find_own_log(session, caller, log_id)
+    await session.merge(TrainingLogTombstone(user_id=user.id, log_id=log_id))
+    if log:
+        await session.delete(log)
+        await remove_award(session, user, XpSourceType.TRAINING_LOG, log_id)
+        await replay_streak(session, user)
+
+
+def require_not_future(log_date: date) -> None:
+    latest_date = rules.get_latest_log_date()
+    if log_date > latest_date:
+        message = f"date {log_date} is after {latest_date}"
+        raise ApiError(422, ErrorCode.FUTURE_DATE, message, {"date": message})
+
+
+def apply_request(log: TrainingLog, request: TrainingLogRequest) -> None:
+    log.date = request.date
+    log.duration_min = request.duration_min
+    log.attire = request.attire
+    log.notes = request.notes
+    log.went_well = request.went_well
+    log.struggled_with = request.struggled_with
+    log.edited_at = request.edited_at or get_utc_now()
+    log.rolls = [
+        Roll(sort_index=index, partner=roll.partner, result=roll.result, notes=roll.notes)
+        for index, roll in enumerate(request.rolls)
+    ]
+    roll_texts = [f"{roll.partner} {roll.notes}" for roll in request.rolls]
+    log.search_text = normalize_search_text(" ".join([request.notes, *roll_texts]))
+
+
+def build_award(log: TrainingLog) -> Award:
+    return Award(
+        xp=rules.calculate_log_xp(len(log.rolls)),
+        skill_points=rules.calculate_skill_points([*log.went_well, *log.struggled_with]),
+        earned_on=log.date,
+    )
+
+
+async def replay_streak(session: AsyncSession, user: User) -> None:
+    log_dates = list(
+        await session.scalars(select(TrainingLog.date).where(TrainingLog.user_id == user.id))
+    )
+    last_date = max(log_dates, default=None)
+    streak_days = rules.calculate_streak_days(log_dates, last_date) if last_date else 0
+    set_streak(user, streak_days, last_date)

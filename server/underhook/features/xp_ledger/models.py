@@ -1,0 +1,43 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from underhook.core.enums import System
+from underhook.core.models import Base
+
+
+class XpSourceType(StrEnum):
+    TRAINING_LOG = auto()
+    PATH_STEP = auto()
+    CHALLENGE = auto()
+
+
+class XpEntry(Base):
+    """What one source paid one user. `User.xp` and `SkillLevel.points` are its running totals."""
+
+    __tablename__ = "xp_entries"
+    __table_args__ = (Index(None, "user_id", "earned_on", postgresql_include=["xp"]),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    source_type: Mapped[XpSourceType] = mapped_column(primary_key=True)
+    source_id: Mapped[UUID] = mapped_column(primary_key=True)
+    xp: Mapped[int]
+    skill_points: Mapped[dict[str, int]] = mapped_column(JSONB)
+    earned_on: Mapped[date]
+
+
+class SkillLevel(Base):
+    __tablename__ = "skill_levels"
+    __table_args__ = (CheckConstraint("points >= 0", name="points_not_negative"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    system: Mapped[System] = mapped_column(primary_key=True)
+    points: Mapped[int]

@@ -1,0 +1,41 @@
+"""Production entry: `python -m underhook.main`."""
+
+import sys
+
+import uvicorn
+from pydantic import ValidationError
+
+from underhook.adapters.smtp_mailer import SmtpMailer, SmtpSettings
+from underhook.app import create_app
+from underhook.core.logs import configure_json_logs
+from underhook.core.services import Services
+from underhook.core.settings import Settings
+
+
+class ProductionSettings(SmtpSettings, Settings):
+    host: str = "127.0.0.1"
+    port: int = 8000
+
+
+def load_settings() -> ProductionSettings:
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = [
+            f"{str(detail['loc'][0]).upper()} ({detail['msg']})" for detail in error.errors()
+        ]
+        sys.exit(f"Missing or invalid environment variables: {', '.join(problems)}")
+
+
+def run_server() -> None:
+    settings = load_settings()
+    configure_json_logs()
+    services = Services(
+        mailer=SmtpMailer(settings),
+    )
+    app = create_app(settings, services)
+    uvicorn.run(app, host=settings.host, port=settings.port, log_config=None, access_log=False)
+
+
+if __name__ == "__main__":
+    run_server()
