@@ -1,0 +1,8 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  ...expo,
+  icon: '../assets/icon.png',
+  android: { ...expo.android, adaptiveIcon: undefined },
+  platforms: [...expo.platforms, 'web'],
+};

@@ -1,0 +1,11 @@
+export default {
+  input: './server/openapi.json',
+  output: './src/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    { name: '@hey-api/typescript', enums: 'javascript' },
+    { name: '@hey-api/schemas', type: 'form' },
+    '@hey-api/sdk',
+    { name: '@tanstack/react-query', queryKeys: { tags: true }, infiniteQueryKeys: { tags: true } },
+  ],
+};

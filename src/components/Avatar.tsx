@@ -1,0 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PersonResponse } from '@/api/generated';
+import { deriveHue } from '@/lib/hue';
+import { getInitials } from '@/lib/text';
+import { getAvatarGradient, radii, type TextVariant } from '@/theme';
+
+import { Text } from './ui';
+
+const SIZES = {
+  small: { diameter: 28, variant: 'tabStrong' },
+  medium: { diameter: 40, variant: 'bodyStrong' },
+  large: { diameter: 56, variant: 'heading' },
+  extraLarge: { diameter: 88, variant: 'title' },
+} satisfies Record<string, { diameter: number; variant: TextVariant }>;
+
+interface AvatarProps {
+  person: Pick<PersonResponse, 'id' | 'displayName'>;
+  size?: keyof typeof SIZES;
+}
+
+export function Avatar({ person, size = 'medium' }: AvatarProps): ReactNode {
+  const { diameter, variant } = SIZES[size];
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={getAvatarGradient(deriveHue(person.id))}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.avatar, { width: diameter, height: diameter }]}
+    >
+      <Text variant={variant} maxFontSizeMultiplier={1.1}>
+        {getInitials(person.displayName)}
+      </Text>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+  },
+});

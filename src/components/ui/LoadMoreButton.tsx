@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListQueryState } from '@/queries/types';
+
+import { Button } from './Button';
+
+export function loadNextPage(query: ListQueryState<unknown>): void {
+  if (query.hasNextPage) {
+    void query.fetchNextPage?.({ cancelRefetch: false });
+  }
+}
+
+/** Ends a paged list. Renders nothing after the last page. */
+export function LoadMoreButton({ query }: { query: ListQueryState<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    query.hasNextPage && (
+      <Button
+        variant="text"
+        size="small"
+        label={t('common.showMore')}
+        isBusy={query.isFetching}
+        disabled={query.isPaused}
+        onPress={() => loadNextPage(query)}
+      />
+    )
+  );
+}

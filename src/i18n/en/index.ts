@@ -1,0 +1,5 @@
+export * from './account';
+export * from './common';
+export * from './errors';
+export * from './training';
+export * from './vocabulary';

@@ -1,0 +1,46 @@
+export const systems = {
+  standing: 'Standing',
+  closed_guard: 'Closed guard',
+  open_guard: 'Open guard',
+  half_guard: 'Half guard',
+  guard_retention: 'Guard retention',
+  guard_passing: 'Guard passing',
+  side_control: 'Side control',
+  mount: 'Mount',
+  back_control: 'Back control',
+  turtle: 'Turtle',
+  escapes: 'Escapes',
+  armbar: 'Armbar',
+  triangle: 'Triangle',
+  kimura: 'Kimura',
+  chokes: 'Chokes',
+  leg_entanglements: 'Leg entanglements',
+};
+
+export const belts = {
+  white: 'White belt',
+  blue: 'Blue belt',
+  purple: 'Purple belt',
+  brown: 'Brown belt',
+  black: 'Black belt',
+};
+
+export const beltColors = {
+  white: 'White',
+  blue: 'Blue',
+  purple: 'Purple',
+  brown: 'Brown',
+  black: 'Black',
+};
+
+export const rank = {
+  belt: 'Belt',
+  noBelt: 'No belt',
+  stripeCount_one: '{{count}} stripe',
+  stripeCount_other: '{{count}} stripes',
+  stripes: 'Stripes',
+};
+
+export const roles = { student: 'Student', coach: 'Coach', parent: 'Parent' };
+
+export const views = { student: 'Student', gym: 'Gym', family: 'Family' };

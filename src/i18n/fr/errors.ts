@@ -1,0 +1,21 @@
+export const errors = {
+  already_in_gym: 'Vous faites déjà partie d’un club.',
+  forbidden: 'Votre compte ne permet pas cette action.',
+  future_date: 'Cette date est à venir. Choisissez aujourd’hui ou un jour passé.',
+  gym_required: 'Rejoignez un club pour continuer.',
+  internal_error: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
+  invalid_request: 'Certains renseignements ont été refusés. Vérifiez-les et réessayez.',
+  invite_code_invalid: 'Aucun club n’utilise ce code. Vérifiez-le auprès de votre coach.',
+  mail_unavailable: 'Le courriel n’a pas pu être envoyé. Vérifiez l’adresse et réessayez.',
+  network_error: 'Impossible de joindre Underhook pour le moment. Réessayez.',
+  not_found: 'Ce contenu n’est plus disponible.',
+  payload_too_large: 'Ce contenu est trop volumineux.',
+  rate_limited: 'Trop de tentatives. Réessayez plus tard.',
+  service_unavailable: 'Underhook est momentanément indisponible. Réessayez dans un instant.',
+  sign_in_code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+  sign_in_code_invalid: 'Ce code est incorrect. Vérifiez le dernier courriel et réessayez.',
+  sign_in_code_voided: 'Trop d’essais : ce code ne fonctionne plus. Demandez-en un nouveau.',
+  training_log_deleted:
+    'Elle a été supprimée sur un autre appareil. Enregistrez-la de nouveau pour la garder.',
+  unauthenticated: 'Reconnectez-vous pour continuer.',
+};

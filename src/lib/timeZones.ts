@@ -1,0 +1,10 @@
+import { getCalendars } from 'expo-localization';
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
+/** Returns "New York" for America/New_York. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

@@ -1,0 +1,30 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe } from '@/queries/me';
+
+import { accountRoutes } from './routes/account';
+import { trainingRoutes } from './routes/training';
+import { Stack } from './Stack';
+import { StackContainer } from './StackContainer';
+import { TabNavigator } from './TabNavigator';
+
+/** Every screen of a user who belongs to a gym. */
+export function MemberNavigator(): ReactNode {
+  const { i18n } = useTranslation();
+  const { locale } = useMe();
+
+  useLayoutEffect(() => {
+    if (i18n.language !== locale) {
+      void i18n.changeLanguage(locale);
+    }
+  }, [i18n, locale]);
+
+  return (
+    <StackContainer>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {accountRoutes}
+      {trainingRoutes}
+    </StackContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+
+import type { ActiveView } from '@/api/generated';
+import type { IconName } from '@/components/ui';
+import type { tabs } from '@/i18n/en';
+import { HistoryTabScreen } from '@/screens/history/HistoryScreen';
+import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
+import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
+
+import type { TabParamList } from './types';
+
+export type TabName = keyof TabParamList;
+
+export interface TabDefinition {
+  labelKey: keyof typeof tabs;
+  icon: IconName;
+  activeIcon: IconName;
+  getComponent: () => ComponentType;
+}
+
+export const TABS: Record<TabName, TabDefinition> = {
+  GymHome: {
+    labelKey: 'home',
+    icon: 'home-outline',
+    activeIcon: 'home',
+    getComponent: () => GymHomeScreen,
+  },
+  StudentHome: {
+    labelKey: 'home',
+    icon: 'home-outline',
+    activeIcon: 'home',
+    getComponent: () => StudentHomeScreen,
+  },
+  Training: {
+    labelKey: 'training',
+    icon: 'calendar-outline',
+    activeIcon: 'calendar',
+    getComponent: () => HistoryTabScreen,
+  },
+};
+
+export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
+  student: ['StudentHome', 'Training'],
+  gym: ['GymHome'],
+  family: [],
+};

@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AccountParams } from './routes/account';
+import type { AuthParams } from './routes/auth';
+import type { OnboardingParams } from './routes/onboarding';
+import type { TrainingParams } from './routes/training';
+
+export type TabParamList = {
+  GymHome: undefined;
+  StudentHome: undefined;
+  Training: undefined;
+};
+
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+} & AccountParams &
+  AuthParams &
+  OnboardingParams &
+  TrainingParams;
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends AppParamList {}
+  }
+}

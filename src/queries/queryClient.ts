@@ -1,0 +1,47 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { isTransientError } from '@/api/ApiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `invalidates` lists the OpenAPI tags whose queries the mutation makes stale. */
+    mutationMeta: { invalidates?: string[] };
+    /** `storage` overrides the default, which stores the most recently fetched queries. */
+    queryMeta: { storage?: 'always' | 'never' };
+  }
+}
+
+const STALE_TIME_MS = 10_000;
+const MAX_RETRY_COUNT = 1;
+
+export async function invalidateTags(queryClient: QueryClient, tags: string[] = []): Promise<void> {
+  await Promise.all(
+    tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })),
+  );
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Unused queries stay in memory so that they remain readable offline.
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+      },
+      // The default mode pauses an offline mutation and runs it later, unannounced.
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      // Awaited, so that a button stays busy until the screen shows the change.
+      onSuccess: (_data, _variables, _result, _mutation, { client, meta }) =>
+        invalidateTags(client, meta?.invalidates),
+      // A refusal usually means that the screen showed outdated data.
+      onError: (error, _variables, _result, _mutation, { client, meta }) => {
+        if (!isTransientError(error)) {
+          void invalidateTags(client, meta?.invalidates);
+        }
+      },
+    }),
+  });
+}

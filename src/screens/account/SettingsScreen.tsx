@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { ScrollContent, Text } from '@/components/ui';
+import { ViewSwitcher } from '@/components/ViewSwitcher';
+
+import { PreferencesSection } from './PreferencesSection';
+import { SignOutButton } from './SignOutButton';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('account.settings')} />}>
+      <ScrollContent>
+        <ViewSwitcher />
+        <PreferencesSection />
+        <SignOutButton />
+        <Text variant="secondary" color="muted" align="center">
+          {t('account.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

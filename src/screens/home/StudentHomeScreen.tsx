@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { RecentSessions } from '@/components/RecentSessions';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { CardSkeleton, QueryView, ScrollContent, StaleDataNotice } from '@/components/ui';
+import { ViewSwitcher } from '@/components/ViewSwitcher';
+import { useProgress } from '@/queries/progress';
+
+import { LogSessionCard } from './LogSessionCard';
+import { ProgressCard } from './ProgressCard';
+
+export function StudentHomeScreen(): ReactNode {
+  const progressQuery = useProgress();
+  return (
+    <Screen header={<TabHeader />}>
+      <ScrollContent>
+        <ViewSwitcher />
+        {progressQuery.data && <StaleDataNotice query={progressQuery} />}
+        <QueryView compact query={progressQuery} skeleton={<CardSkeleton heights={[174]} />}>
+          {(progress) => <ProgressCard progress={progress} />}
+        </QueryView>
+        <LogSessionCard />
+        <RecentSessions maxCount={2} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { SyncBadge } from '@/components/SyncBadge';
+import { SystemTags } from '@/components/SystemTags';
+import { useLogTitle } from '@/components/TrainingLogCard';
+import {
+  Badge,
+  Card,
+  CardSkeleton,
+  Column,
+  Divider,
+  Field,
+  ListCard,
+  ListRow,
+  QueryView,
+  Row,
+  ScrollContent,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
+import { calculateLogXp } from '@/lib/trainingRules';
+import type { ScreenProps } from '@/navigation/types';
+import type { TrainingLog } from '@/outbox/logPreview';
+import { useTrainingLog } from '@/queries/trainingLogs';
+import { rollResultColors } from '@/theme';
+
+import { RejectionNotice } from './RejectionNotice';
+import { SessionActions } from './SessionActions';
+import { SessionStats } from './SessionStats';
+
+function SummaryCard({ log }: { log: TrainingLog }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const title = useLogTitle(log);
+  return (
+    <Card highlighted>
+      <Row wrap>
+        <Badge label={t(`training.attires.${log.attire}`)} />
+        <Badge color="xp" label={t('progress.xpGain', { xp: calculateLogXp(log.rolls.length) })} />
+        <SyncBadge syncStatus={log.syncStatus} />
+      </Row>
+      <Column>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="muted">{formatter.formatDate(log.date, 'weekdayMonthDayLong')}</Text>
+      </Column>
+      <Divider />
+      <SessionStats log={log} />
+    </Card>
+  );
+}
+
+function RollList({ rolls }: Pick<TrainingLog, 'rolls'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('training.rolls')} />
+      <ListCard>
+        {rolls.map(({ partner, result, notes }, index) => (
+          <ListRow
+            key={index}
+            title={partner.trim() || t('training.unnamedRoll', { number: index + 1 })}
+            subtitle={notes}
+            trailing={
+              <Badge color={rollResultColors[result]} label={t(`training.results.${result}`)} />
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function NotesCard({ log: { wentWell, struggledWith, notes } }: { log: TrainingLog }): ReactNode {
+  const { t } = useTranslation();
+  const isEmpty = wentWell.length === 0 && struggledWith.length === 0 && notes === '';
+  return (
+    !isEmpty && (
+      <Card gap="lg">
+        {wentWell.length > 0 && (
+          <Field label={t('training.wentWell')}>
+            <SystemTags wentWell={wentWell} />
+          </Field>
+        )}
+        {struggledWith.length > 0 && (
+          <Field label={t('training.struggledWith')}>
+            <SystemTags struggledWith={struggledWith} />
+          </Field>
+        )}
+        {notes !== '' && (
+          <Field label={t('training.notes')}>
+            <Text selectable>{notes}</Text>
+          </Field>
+        )}
+      </Card>
+    )
+  );
+}
+
+export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const logQuery = useTrainingLog(route.params.logId);
+  return (
+    <Screen header={<StackHeader title={t('training.session')} />}>
+      <ScrollContent>
+        <QueryView query={logQuery} skeleton={<CardSkeleton heights={[190, 180]} />}>
+          {(log) => (
+            <>
+              <RejectionNotice log={log} />
+              <SummaryCard log={log} />
+              <NotesCard log={log} />
+              {log.rolls.length > 0 && <RollList rolls={log.rolls} />}
+              <SessionActions log={log} />
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import type { System } from '@/api/generated';
+import { getToday, type IsoDate } from '@/lib/dates';
+import { normalizeSearchText } from '@/lib/text';
+import type { TrainingLog } from '@/outbox/logPreview';
+import type { LogContent } from '@/stores/sessionDraft';
+
+const MAX_RECENT_PARTNER_COUNT = 8;
+const SUGGESTED_SYSTEM_COUNT = 2;
+const COMMON_SYSTEMS: Record<TagField, System[]> = {
+  wentWell: ['open_guard', 'mount'],
+  struggledWith: ['side_control', 'escapes'],
+};
+
+export type TagField = 'wentWell' | 'struggledWith';
+
+/** A null `date` means today, which is fixed only when the log is saved. */
+export type SessionFormValues = Omit<LogContent, 'date'> & { date: IsoDate | null };
+
+export function toLogContent(values: SessionFormValues): LogContent {
+  return { ...values, date: values.date ?? getToday() };
+}
+
+export function toFormValues(content: LogContent): SessionFormValues {
+  const { date, durationMin, attire, rolls, wentWell, struggledWith, notes } = content;
+  return { date, durationMin, attire, rolls, wentWell, struggledWith, notes };
+}
+
+export function createBlankValues(lastLog: TrainingLog | undefined): SessionFormValues {
+  return {
+    date: null,
+    durationMin: lastLog?.durationMin ?? 60,
+    attire: lastLog?.attire ?? 'gi',
+    rolls: [],
+    wentWell: [],
+    struggledWith: [],
+    notes: '',
+  };
+}
+
+/** Lists distinct partner names in their most recent spelling. `logs` is newest first. */
+export function listRecentPartners(logs: TrainingLog[]): string[] {
+  const nameByKey = new Map<string, string>();
+  for (const { partner } of logs.flatMap((log) => log.rolls)) {
+    const key = normalizeSearchText(partner);
+    if (key && !nameByKey.has(key)) {
+      nameByKey.set(key, partner.trim());
+    }
+  }
+  return [...nameByKey.values()].slice(0, MAX_RECENT_PARTNER_COUNT);
+}
+
+export function suggestSystems(logs: TrainingLog[], field: TagField): System[] {
+  const systems = new Set([...logs.flatMap((log) => log[field]), ...COMMON_SYSTEMS[field]]);
+  return [...systems].slice(0, SUGGESTED_SYSTEM_COUNT);
+}

@@ -1,0 +1,14 @@
+import { createSentryCrashReporter } from './crashReporter';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceSecureStorage } from './secureStorage';
+import { shareText } from './sharing';
+import type { Services } from './types';
+
+export function createDeviceServices(): Services {
+  return {
+    crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    DateTimePicker: DeviceDateTimePicker,
+    secureStorage: deviceSecureStorage,
+    shareText,
+  };
+}
