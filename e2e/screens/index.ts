@@ -1,0 +1,7 @@
+import { screens as account } from './account';
+import { screens as training } from './training';
+
+export const SCREENS_BY_AREA = {
+  account,
+  training,
+};
