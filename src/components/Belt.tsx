@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
-import type { AdultBelt } from '@/api/generated';
+import type { AdultBelt, ChildBelt } from '@/api/generated';
 import { createRange } from '@/lib/arrays';
 import { beltColors, beltDetailColors, radii } from '@/theme';
 
@@ -16,7 +16,7 @@ type BeltColor = keyof typeof beltColors;
 
 interface BeltProps {
   /** A color, or a color and its center band joined by an underscore. */
-  belt: AdultBelt;
+  belt: AdultBelt | ChildBelt;
   stripes: number;
   /** `large` fills the width of its parent. */
   size?: 'small' | 'large';

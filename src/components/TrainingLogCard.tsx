@@ -13,7 +13,7 @@ import { Badge, Card, Column, Row, Text } from './ui';
 
 export function useLogTitle(log: TrainingLog): string {
   const { t } = useTranslation();
-  return t(`training.titleByAttire.${log.attire}`);
+  return log.className ?? t(`training.titleByAttire.${log.attire}`);
 }
 
 export function TrainingLogCard({ log }: { log: TrainingLog }): ReactNode {

@@ -23,7 +23,11 @@ type LogFilter = Omit<NonNullable<ListTrainingLogsData['query']>, 'cursor' | 'li
 function matchesLogFilter(log: TrainingLog, filter: LogFilter = {}): boolean {
   const isInRange =
     log.date >= (filter.startDate ?? log.date) && log.date <= (filter.endDate ?? log.date);
-  const texts = [log.notes, ...log.rolls.flatMap((roll) => [roll.partner, roll.notes])];
+  const texts = [
+    log.className,
+    log.notes,
+    ...log.rolls.flatMap((roll) => [roll.partner, roll.notes]),
+  ];
   const hasMatchingTag = [...log.wentWell, ...log.struggledWith].some((system) =>
     filter.searchSystems?.includes(system),
   );

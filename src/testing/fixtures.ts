@@ -25,6 +25,8 @@ export function buildMe(fields: Partial<MeResponse> = {}): MeResponse {
 export function buildLog(fields: Partial<TrainingLogResponse> = {}): TrainingLogResponse {
   return {
     id: 'log-1',
+    classId: null,
+    className: null,
     date: '2027-01-13',
     durationMin: 60,
     attire: 'gi',

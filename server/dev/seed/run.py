@@ -1,4 +1,6 @@
+from dev.seed.children import seed_children
 from dev.seed.gyms import seed_gyms
+from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
 from underhook.core.context import AppContext
 
@@ -8,3 +10,5 @@ async def seed_database(context: AppContext) -> None:
     async with context.database.begin_transaction() as session:
         seed = await seed_gyms(session)
         await seed_training_logs(session, seed)
+        await seed_children(session, seed)
+        await seed_schedule(session, seed)

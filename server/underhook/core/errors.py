@@ -7,6 +7,11 @@ class ErrorCode(StrEnum):
     """The app maps each member to translated text in src/i18n/*/errors.ts."""
 
     ALREADY_IN_GYM = auto()
+    ATTENDANCE_NOT_OPEN = auto()
+    CAPACITY_BELOW_BOOKED = auto()
+    CHILD_LIMIT_REACHED = auto()
+    CLASS_FULL = auto()
+    CLASS_STARTED = auto()
     FORBIDDEN = auto()
     FUTURE_DATE = auto()
     GYM_REQUIRED = auto()
@@ -17,6 +22,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     PAYLOAD_TOO_LARGE = auto()
     RATE_LIMITED = auto()
+    SERIES_ENDED = auto()
     SERVICE_UNAVAILABLE = auto()
     SIGN_IN_CODE_EXPIRED = auto()
     SIGN_IN_CODE_INVALID = auto()

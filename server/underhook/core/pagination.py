@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
 from underhook.core.errors import ApiError, ErrorCode
-from underhook.core.schemas import ApiModel, CalendarDate, Instant
+from underhook.core.schemas import ApiModel, CalendarDate, Instant, WallClockTime
 
 ItemT = TypeVar("ItemT")
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
@@ -26,6 +26,7 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     datetime: TypeAdapter(Instant),
     int: TypeAdapter(Annotated[int, Field(ge=-(2**31), lt=2**31)]),
     str: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]),
+    time: TypeAdapter(WallClockTime),
     UUID: TypeAdapter(UUID),
 }
 

@@ -2,6 +2,11 @@ import type { ApiErrorCode } from '@/api/ApiError';
 
 export const errors: Record<ApiErrorCode, string> = {
   already_in_gym: 'You already belong to a gym.',
+  attendance_not_open: 'Attendance opens on the day of the class.',
+  capacity_below_booked: 'More people than that are already booked.',
+  child_limit_reached: 'This account can’t hold any more children.',
+  class_full: 'Class is full',
+  class_started: 'This class has already started.',
   forbidden: 'Your account can’t do this.',
   future_date: 'The date is in the future. Choose today or an earlier day.',
   gym_required: 'Join a gym to do this.',
@@ -13,6 +18,7 @@ export const errors: Record<ApiErrorCode, string> = {
   not_found: 'This is no longer available.',
   payload_too_large: 'This is too large to send.',
   rate_limited: 'Too many attempts. Try again later.',
+  series_ended: 'This weekly class was ended. Add it again to bring it back.',
   service_unavailable: 'Underhook is briefly unavailable. Try again in a moment.',
   sign_in_code_expired: 'This code has expired. Ask for a new one.',
   sign_in_code_invalid: 'That code isn’t right. Check the latest e-mail and try again.',

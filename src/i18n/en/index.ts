@@ -1,5 +1,7 @@
 export * from './account';
+export * from './classes';
 export * from './common';
 export * from './errors';
+export * from './schedule';
 export * from './training';
 export * from './vocabulary';

@@ -23,6 +23,18 @@ export const belts = {
   purple: 'Purple belt',
   brown: 'Brown belt',
   black: 'Black belt',
+  grey_white: 'Grey-white belt',
+  grey: 'Grey belt',
+  grey_black: 'Grey-black belt',
+  yellow_white: 'Yellow-white belt',
+  yellow: 'Yellow belt',
+  yellow_black: 'Yellow-black belt',
+  orange_white: 'Orange-white belt',
+  orange: 'Orange belt',
+  orange_black: 'Orange-black belt',
+  green_white: 'Green-white belt',
+  green: 'Green belt',
+  green_black: 'Green-black belt',
 };
 
 export const beltColors = {

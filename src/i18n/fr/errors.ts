@@ -1,5 +1,10 @@
 export const errors = {
   already_in_gym: 'Vous faites déjà partie d’un club.',
+  attendance_not_open: 'Les présences se prennent à partir du jour du cours.',
+  capacity_below_booked: 'Il y a déjà plus de réservations que cela.',
+  child_limit_reached: 'Ce compte ne peut pas accueillir d’autres enfants.',
+  class_full: 'Le cours est complet',
+  class_started: 'Ce cours a déjà commencé.',
   forbidden: 'Votre compte ne permet pas cette action.',
   future_date: 'Cette date est à venir. Choisissez aujourd’hui ou un jour passé.',
   gym_required: 'Rejoignez un club pour continuer.',
@@ -11,6 +16,7 @@ export const errors = {
   not_found: 'Ce contenu n’est plus disponible.',
   payload_too_large: 'Ce contenu est trop volumineux.',
   rate_limited: 'Trop de tentatives. Réessayez plus tard.',
+  series_ended: 'Ce cours hebdomadaire a pris fin. Ajoutez-le de nouveau pour le reprendre.',
   service_unavailable: 'Underhook est momentanément indisponible. Réessayez dans un instant.',
   sign_in_code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
   sign_in_code_invalid: 'Ce code est incorrect. Vérifiez le dernier courriel et réessayez.',

@@ -23,6 +23,18 @@ export const belts = {
   purple: 'Ceinture mauve',
   brown: 'Ceinture brune',
   black: 'Ceinture noire',
+  grey_white: 'Ceinture grise et blanche',
+  grey: 'Ceinture grise',
+  grey_black: 'Ceinture grise et noire',
+  yellow_white: 'Ceinture jaune et blanche',
+  yellow: 'Ceinture jaune',
+  yellow_black: 'Ceinture jaune et noire',
+  orange_white: 'Ceinture orange et blanche',
+  orange: 'Ceinture orange',
+  orange_black: 'Ceinture orange et noire',
+  green_white: 'Ceinture verte et blanche',
+  green: 'Ceinture verte',
+  green_black: 'Ceinture verte et noire',
 };
 
 export const beltColors = {

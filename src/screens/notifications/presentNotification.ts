@@ -1,6 +1,13 @@
 import type { NotificationResponse } from '@/api/generated';
 
 import type { Presentation, PresenterContext } from './presentation';
+import {
+  presentBookingRemoved,
+  presentClassCancelled,
+  presentClassChanged,
+  presentSeriesEnded,
+  presentWaitlistPromoted,
+} from './presentClassNotifications';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
@@ -16,6 +23,16 @@ export function presentNotification(
   context: PresenterContext,
 ): Presentation {
   switch (content.kind) {
+    case 'booking_removed':
+      return presentBookingRemoved(content, context);
+    case 'class_cancelled':
+      return presentClassCancelled(content, context);
+    case 'class_changed':
+      return presentClassChanged(content, context);
+    case 'series_ended':
+      return presentSeriesEnded(content, context);
+    case 'waitlist_promoted':
+      return presentWaitlistPromoted(content, context);
     case 'member_joined':
       return presentMemberJoined(context);
   }

@@ -21,13 +21,16 @@ export function toLogContent(values: SessionFormValues): LogContent {
 }
 
 export function toFormValues(content: LogContent): SessionFormValues {
-  const { date, durationMin, attire, rolls, wentWell, struggledWith, notes } = content;
-  return { date, durationMin, attire, rolls, wentWell, struggledWith, notes };
+  const { date, classId, durationMin, attire, rolls, wentWell, struggledWith, notes } = content;
+  const className = classId ? content.className : null;
+  return { date, classId, className, durationMin, attire, rolls, wentWell, struggledWith, notes };
 }
 
 export function createBlankValues(lastLog: TrainingLog | undefined): SessionFormValues {
   return {
     date: null,
+    classId: null,
+    className: null,
     durationMin: lastLog?.durationMin ?? 60,
     attire: lastLog?.attire ?? 'gi',
     rolls: [],

@@ -3,13 +3,67 @@
 These are stored as JSON: a new field needs a default, and a renamed field needs a migration.
 """
 
+import datetime as dt
 from typing import Literal
+from uuid import UUID
 
-from underhook.core.schemas import ApiModel
+from underhook.core.schemas import ApiModel, WallClockTime
 
 
 class MemberJoinedContent(ApiModel):
     kind: Literal["member_joined"] = "member_joined"
 
 
-NotificationContent = MemberJoinedContent
+class NotifiedClass(ApiModel):
+    """A class as it was when the notification was created."""
+
+    id: UUID
+    name: str
+    date: dt.date
+    start_time: WallClockTime
+    duration_min: int
+
+
+class NotifiedChild(ApiModel):
+    id: UUID
+    name: str
+
+
+class ClassChangedContent(ApiModel):
+    kind: Literal["class_changed"] = "class_changed"
+    class_session: NotifiedClass
+    previous_start_time: WallClockTime
+
+
+class ClassCancelledContent(ApiModel):
+    kind: Literal["class_cancelled"] = "class_cancelled"
+    class_session: NotifiedClass
+
+
+class SeriesEndedContent(ApiModel):
+    """`class_session` is the first class that was removed."""
+
+    kind: Literal["series_ended"] = "series_ended"
+    class_session: NotifiedClass
+
+
+class WaitlistPromotedContent(ApiModel):
+    kind: Literal["waitlist_promoted"] = "waitlist_promoted"
+    class_session: NotifiedClass
+    child: NotifiedChild | None
+
+
+class BookingRemovedContent(ApiModel):
+    kind: Literal["booking_removed"] = "booking_removed"
+    class_session: NotifiedClass
+    child: NotifiedChild | None
+
+
+NotificationContent = (
+    BookingRemovedContent
+    | ClassCancelledContent
+    | ClassChangedContent
+    | MemberJoinedContent
+    | SeriesEndedContent
+    | WaitlistPromotedContent
+)

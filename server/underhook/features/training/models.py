@@ -46,6 +46,11 @@ class TrainingLog(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # The gym where the log was written. Only its coach may read the log.
     gym_id: Mapped[UUID | None] = mapped_column(ForeignKey("gyms.id", ondelete="SET NULL"))
+    class_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("class_sessions.id", ondelete="SET NULL"), index=True
+    )
+    # Copied at each save, so that the log keeps its title if the class or its gym is deleted.
+    class_name: Mapped[str | None]
     date: Mapped[dt.date]
     duration_min: Mapped[int]
     attire: Mapped[Attire]

@@ -30,6 +30,10 @@ class TrainingLogRequest(ApiModel):
     date: CalendarDate
     duration_min: int = Field(ge=1, le=600)
     rolls: list[RollRequest] = Field(max_length=50)
+    class_id: UUID | None = Field(
+        default=None,
+        description="Ignored unless it is a class of the gym where the log was written",
+    )
     attire: Attire = Attire.GI
     notes: MultilineText = Field(default="", max_length=10_000)
     went_well: SystemList = Field(default_factory=list)
@@ -49,6 +53,8 @@ class RollResponse(ApiModel):
 
 class TrainingLogResponse(ApiModel):
     id: UUID
+    class_id: UUID | None
+    class_name: str | None
     date: dt.date
     duration_min: int
     attire: Attire

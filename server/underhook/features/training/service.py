@@ -10,6 +10,8 @@ from underhook.core.text import normalize_search_text
 from underhook.features.accounts.authentication import Caller
 from underhook.features.accounts.models import User
 from underhook.features.accounts.service import lock_user, set_streak
+from underhook.features.schedule.access import find_gym_class
+from underhook.features.schedule.models import ClassSession
 from underhook.features.training import rules
 from underhook.features.training.access import find_own_log
 from underhook.features.training.models import Roll, TrainingLog, TrainingLogTombstone
@@ -33,7 +35,9 @@ async def save_log(
     elif request.edited_at and request.edited_at <= log.edited_at:
         return log
 
+    class_session = await find_gym_class(session, log.gym_id, request.class_id)
     apply_request(log, request)
+    link_class(log, class_session)
     session.add(log)
     await set_award(session, user, XpSourceType.TRAINING_LOG, log.id, build_award(log))
     await replay_streak(session, user)
@@ -70,8 +74,18 @@ def apply_request(log: TrainingLog, request: TrainingLogRequest) -> None:
         Roll(sort_index=index, partner=roll.partner, result=roll.result, notes=roll.notes)
         for index, roll in enumerate(request.rolls)
     ]
-    roll_texts = [f"{roll.partner} {roll.notes}" for roll in request.rolls]
-    log.search_text = normalize_search_text(" ".join([request.notes, *roll_texts]))
+
+
+def link_class(log: TrainingLog, class_session: ClassSession | None) -> None:
+    """Set or drop the class, and rebuild the search text, which includes the class name."""
+    log.class_id = class_session.id if class_session else None
+    log.class_name = class_session.name if class_session else None
+    log.search_text = build_search_text(log)
+
+
+def build_search_text(log: TrainingLog) -> str:
+    roll_texts = [f"{roll.partner} {roll.notes}" for roll in log.rolls]
+    return normalize_search_text(" ".join([log.class_name or "", log.notes, *roll_texts]))
 
 
 def build_award(log: TrainingLog) -> Award:
