@@ -2,7 +2,9 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.fake_mailer import FakeMailer
+from dev.fake_purchase_verifier import FakePurchaseVerifier
 from dev.router import create_dev_router
+from underhook.adapters.disk_storage import DiskStorage
 from underhook.app import create_app
 from underhook.core.services import Services
 from underhook.core.settings import Settings
@@ -16,6 +18,8 @@ def create_dev_app(settings: Settings) -> FastAPI:
     mailer = FakeMailer()
     services = Services(
         mailer=mailer,
+        media_storage=DiskStorage(settings.media_directory),
+        purchase_verifier=FakePurchaseVerifier(),
     )
     app = create_app(settings, services)
     app.include_router(create_dev_router(mailer))

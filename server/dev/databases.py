@@ -1,6 +1,7 @@
 """Creation and migration of the dev, test and benchmark databases."""
 
 import asyncio
+import shutil
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -9,7 +10,7 @@ from alembic.config import Config
 from sqlalchemy import NullPool, text
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, get_media_directory
 from underhook.core.database import build_driver_url
 from underhook.core.settings import DatabaseSettings
 
@@ -44,6 +45,9 @@ async def create_database_if_missing(settings: DatabaseSettings) -> None:
 
 
 async def drop_database(settings: DatabaseSettings) -> None:
+    """Drop the database and delete its media files."""
+    media_directory = get_media_directory(settings.database_url)
+    await asyncio.to_thread(shutil.rmtree, media_directory, ignore_errors=True)
     async with connect_to_maintenance_database(settings) as connection:
         quoted_name = connection.dialect.identifier_preparer.quote(get_database_name(settings))
         await connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")

@@ -5,7 +5,9 @@ import sys
 import uvicorn
 from pydantic import ValidationError
 
+from underhook.adapters.disk_storage import DiskStorage
 from underhook.adapters.smtp_mailer import SmtpMailer, SmtpSettings
+from underhook.adapters.unbound_purchase_verifier import UnboundPurchaseVerifier
 from underhook.app import create_app
 from underhook.core.logs import configure_json_logs
 from underhook.core.services import Services
@@ -32,6 +34,8 @@ def run_server() -> None:
     configure_json_logs()
     services = Services(
         mailer=SmtpMailer(settings),
+        media_storage=DiskStorage(settings.media_directory),
+        purchase_verifier=UnboundPurchaseVerifier(),
     )
     app = create_app(settings, services)
     uvicorn.run(app, host=settings.host, port=settings.port, log_config=None, access_log=False)

@@ -1,23 +1,35 @@
 from underhook.core import health
 from underhook.features.accounts import router as accounts
 from underhook.features.children import router as children
+from underhook.features.classroom import editor_router as classroom_editor
+from underhook.features.classroom import router as classroom
 from underhook.features.gyms import router as gyms
+from underhook.features.library import router as library
+from underhook.features.media import file_router as media_files
+from underhook.features.media import router as media
 from underhook.features.notifications import router as notifications
 from underhook.features.progress import router as progress
 from underhook.features.schedule import router as schedule
+from underhook.features.subscriptions import router as subscriptions
 from underhook.features.training import router as training
 
 PUBLIC_ROUTERS = [
     accounts.public_router,
     health.public_router,
+    media_files.public_router,
 ]
 
 AUTHENTICATED_ROUTERS = [
     accounts.router,
     children.router,
+    classroom.router,
+    classroom_editor.router,
     gyms.router,
+    library.router,
+    media.router,
     notifications.router,
     progress.router,
     schedule.router,
+    subscriptions.router,
     training.router,
 ]

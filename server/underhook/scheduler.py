@@ -1,13 +1,32 @@
+import asyncio
 from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from underhook.core.context import AppContext
 from underhook.features.accounts.service import delete_expired_auth_records
+from underhook.features.media.cleanup import delete_unused_media
+from underhook.features.media.processing import CONVERT_VIDEO_JOB, ENCODE_LONG_VIDEO_JOB
+from underhook.jobs.worker import poll_jobs
+
+JOB_DEFINITIONS = [
+    CONVERT_VIDEO_JOB,
+    ENCODE_LONG_VIDEO_JOB,
+]
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     """Every process runs these periodic tasks, so each must be safe to run concurrently."""
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(delete_expired_auth_records, "interval", hours=1, args=[context])
+    scheduler.add_job(delete_unused_media, "interval", minutes=1, args=[context])
+    for definition in JOB_DEFINITIONS:
+        scheduler.add_job(
+            poll_jobs,
+            "interval",
+            seconds=1,
+            args=[context, definition, asyncio.Semaphore(definition.concurrency)],
+            # The extra instance returns at once. Without it APScheduler logs each skipped poll.
+            max_instances=definition.concurrency + 1,
+        )
     return scheduler

@@ -8,6 +8,7 @@ export function buildMe(fields: Partial<MeResponse> = {}): MeResponse {
     role: 'student',
     belt: 'blue',
     stripes: 2,
+    photoId: null,
     locale: 'en',
     activeView: 'student',
     weeklyGoal: 3,

@@ -1,7 +1,9 @@
 from dev.seed.children import seed_children
+from dev.seed.classrooms import seed_classrooms
 from dev.seed.gyms import seed_gyms
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
+from dev.seed.videos import seed_gym_videos
 from underhook.core.context import AppContext
 
 
@@ -9,6 +11,8 @@ async def seed_database(context: AppContext) -> None:
     """Fill an empty database in one transaction, with dates relative to today."""
     async with context.database.begin_transaction() as session:
         seed = await seed_gyms(session)
+        await seed_gym_videos(session, context.services.media_storage, seed)
+        await seed_classrooms(session, context.services.media_storage, seed)
         await seed_training_logs(session, seed)
         await seed_children(session, seed)
         await seed_schedule(session, seed)

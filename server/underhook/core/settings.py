@@ -1,3 +1,5 @@
+from pathlib import Path
+
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -15,3 +17,5 @@ class Settings(DatabaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     token_secret: SecretStr = Field(min_length=32)
+    media_directory: Path = Path(".media")
+    gym_storage_quota_gb: float = Field(default=200, gt=0)

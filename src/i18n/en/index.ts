@@ -1,5 +1,6 @@
 export * from './account';
 export * from './classes';
+export * from './classroom';
 export * from './common';
 export * from './errors';
 export * from './schedule';

@@ -8,6 +8,7 @@ import {
   presentSeriesEnded,
   presentWaitlistPromoted,
 } from './presentClassNotifications';
+import { presentAccessGranted, presentAccessRequested } from './presentClassroomNotifications';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
@@ -33,6 +34,10 @@ export function presentNotification(
       return presentSeriesEnded(content, context);
     case 'waitlist_promoted':
       return presentWaitlistPromoted(content, context);
+    case 'access_granted':
+      return presentAccessGranted(context);
+    case 'access_requested':
+      return presentAccessRequested(context);
     case 'member_joined':
       return presentMemberJoined(context);
   }

@@ -42,6 +42,9 @@ class User(Base):
     active_view: Mapped[ActiveView] = mapped_column(default=ActiveView.STUDENT)
     belt: Mapped[AdultBelt | None]
     stripes: Mapped[int] = mapped_column(default=0)
+    photo_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL", use_alter=True), index=True
+    )
     weekly_goal: Mapped[int] = mapped_column(default=3)
     created_at: Mapped[CreatedAt]
 

@@ -41,6 +41,7 @@ class PersonResponse(ApiModel):
     role: Role
     belt: AdultBelt | None
     stripes: int
+    photo_id: UUID | None
 
 
 class GymResponse(ApiModel):

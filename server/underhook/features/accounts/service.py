@@ -65,6 +65,10 @@ def set_rank(user: User, belt: AdultBelt | None, stripes: int) -> None:
     user.stripes = stripes if belt else 0
 
 
+def set_photo(user: User, photo_id: UUID | None) -> None:
+    user.photo_id = photo_id
+
+
 def set_membership(user: User, gym_id: UUID, role: Role) -> None:
     user.gym_id = gym_id
     user.joined_gym_at = get_utc_now()

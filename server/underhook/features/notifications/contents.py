@@ -59,8 +59,18 @@ class BookingRemovedContent(ApiModel):
     child: NotifiedChild | None
 
 
+class AccessRequestedContent(ApiModel):
+    kind: Literal["access_requested"] = "access_requested"
+
+
+class AccessGrantedContent(ApiModel):
+    kind: Literal["access_granted"] = "access_granted"
+
+
 NotificationContent = (
-    BookingRemovedContent
+    AccessGrantedContent
+    | AccessRequestedContent
+    | BookingRemovedContent
     | ClassCancelledContent
     | ClassChangedContent
     | MemberJoinedContent

@@ -1,0 +1,1 @@
+"""Blocking file conversion. Nothing here uses the database or the event loop."""
