@@ -8,6 +8,7 @@ from dev.databases import drop_database, recreate_database
 from dev.logs import configure_console_logs
 from dev.settings import build_isolated_settings
 from tests.support.api import Api
+from tests.support.sockets import serve_sockets
 from underhook.core.models import Base
 
 # Wednesday, 17:20 in Toronto.
@@ -55,6 +56,13 @@ def clock():
 @pytest.fixture
 def api(app, context, clock):
     return Api(ASGITransport(app))
+
+
+@pytest.fixture
+async def connect_socket(app, api):
+    """A function that opens a socket connection with the token of an ApiClient."""
+    async with serve_sockets(app) as connect:
+        yield connect
 
 
 @pytest.fixture

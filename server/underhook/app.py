@@ -15,6 +15,7 @@ from underhook.core.settings import Settings
 from underhook.features.accounts.access import require_caller
 from underhook.routers import AUTHENTICATED_ROUTERS, PUBLIC_ROUTERS
 from underhook.scheduler import create_scheduler
+from underhook.sockets import mount_socket_server
 
 # A route raises its own limit with `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
@@ -51,4 +52,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         app.include_router(router)
     for router in AUTHENTICATED_ROUTERS:
         app.include_router(router, dependencies=[Depends(require_caller)])
+    mount_socket_server(app)
     return app

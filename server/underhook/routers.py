@@ -3,6 +3,8 @@ from underhook.features.accounts import router as accounts
 from underhook.features.children import router as children
 from underhook.features.classroom import editor_router as classroom_editor
 from underhook.features.classroom import router as classroom
+from underhook.features.blocks import router as blocks
+from underhook.features.chat import router as chat
 from underhook.features.gyms import router as gyms
 from underhook.features.library import router as library
 from underhook.features.media import file_router as media_files
@@ -24,6 +26,9 @@ AUTHENTICATED_ROUTERS = [
     children.router,
     classroom.router,
     classroom_editor.router,
+    blocks.router,
+    chat.messages_router,
+    chat.router,
     gyms.router,
     library.router,
     media.router,

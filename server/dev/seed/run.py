@@ -1,5 +1,6 @@
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
+from dev.seed.chat import seed_conversations
 from dev.seed.gyms import seed_gyms
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
@@ -16,3 +17,4 @@ async def seed_database(context: AppContext) -> None:
         await seed_training_logs(session, seed)
         await seed_children(session, seed)
         await seed_schedule(session, seed)
+        await seed_conversations(session, seed)

@@ -2,6 +2,7 @@ import pytest
 
 import tests.authorization.cases  # noqa: F401  (fills ACCESS_CASES)
 from tests.authorization.matrix import ACCESS_CASES, SUCCESS, Scenario
+from underhook.sockets import CLIENT_EVENTS
 
 MATRIX = [
     (operation, caller_name, expected)
@@ -29,6 +30,10 @@ def test_every_operation_has_a_case(app):
     operations = {operation["operationId"] for path in paths for operation in path.values()}
 
     assert operations - ACCESS_CASES.keys() == set()
+
+
+def test_every_socket_event_has_a_case():
+    assert {event.name for event in CLIENT_EVENTS} - ACCESS_CASES.keys() == set()
 
 
 @pytest.mark.parametrize(("operation", "caller_name", "expected"), MATRIX)

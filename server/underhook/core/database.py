@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
 from sqlalchemy import URL, make_url
@@ -25,6 +25,8 @@ class Database:
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # Receives each committed session, after its connection has returned to the pool.
+        self.after_commit: Callable[[AsyncSession], Awaitable[None]] | None = None
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -32,6 +34,8 @@ class Database:
         async with self._create_session() as session:
             yield session
             await session.commit()
+        if self.after_commit:
+            await self.after_commit(session)
 
     def connect_with_autocommit(self) -> AsyncConnection:
         """Run each statement as its own transaction, without BEGIN and COMMIT round trips."""

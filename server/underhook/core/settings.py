@@ -16,6 +16,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
+    # Required only when several processes serve one database: it carries their socket events.
+    redis_url: str | None = None
     token_secret: SecretStr = Field(min_length=32)
     media_directory: Path = Path(".media")
     gym_storage_quota_gb: float = Field(default=200, gt=0)

@@ -10,8 +10,10 @@ from underhook.core.clock import get_utc_now
 from underhook.core.errors import NotFoundError
 from underhook.core.pagination import Page, PageRequest, fetch_page
 from underhook.features.notifications.contents import NotificationContent
+from underhook.features.notifications.events import NOTIFICATION_NEW, NewNotificationEvent
 from underhook.features.notifications.models import Notification
 from underhook.features.notifications.schemas import NotificationResponse
+from underhook.features.realtime.events import queue_event
 
 
 def notify_users(
@@ -21,10 +23,12 @@ def notify_users(
     actor_id: UUID | None = None,
 ) -> None:
     """Notify each of `user_ids` once, except `actor_id`, who caused the event."""
+    recipient_ids = {user_id for user_id in user_ids if user_id != actor_id}
     session.add_all(
         Notification(user_id=user_id, actor_id=actor_id, content=content.model_dump(mode="json"))
-        for user_id in set(user_ids) - {actor_id}
+        for user_id in recipient_ids
     )
+    queue_event(session, recipient_ids, NOTIFICATION_NEW, NewNotificationEvent(kind=content.kind))
 
 
 async def list_notifications(
