@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/queries/me';
 
 import { accountRoutes } from './routes/account';
+import { chatRoutes } from './routes/chat';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
@@ -24,6 +25,7 @@ export function MemberNavigator(): ReactNode {
     <StackContainer>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountRoutes}
+      {chatRoutes}
       {trainingRoutes}
     </StackContainer>
   );

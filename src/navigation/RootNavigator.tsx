@@ -6,6 +6,7 @@ import { OutboxProvider } from '@/outbox/OutboxProvider';
 import { isMember, MeContext, useMeQuery } from '@/queries/me';
 import { createPersistOptions } from '@/queries/persistence';
 import { createQueryClient } from '@/queries/queryClient';
+import { SocketProvider } from '@/queries/SocketProvider';
 import { AccountLoadingScreen } from '@/screens/onboarding/AccountLoadingScreen';
 import { useAuthStore } from '@/stores/authSession';
 
@@ -25,7 +26,9 @@ function AccountNavigator(): ReactNode {
   }
   return (
     <MeContext value={me}>
-      <MemberNavigator />
+      <SocketProvider>
+        <MemberNavigator />
+      </SocketProvider>
     </MeContext>
   );
 }

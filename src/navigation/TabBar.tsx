@@ -6,7 +6,8 @@ import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GradientFill, Icon, Text, Touchable } from '@/components/ui';
+import { CountBadge, GradientFill, Icon, Text, Touchable } from '@/components/ui';
+import { useUnreadMessageCount } from '@/queries/conversations';
 import { colors, radii, shadows, spacing } from '@/theme';
 
 import { type TabDefinition, type TabName, TABS } from './tabs';
@@ -14,13 +15,21 @@ import { type TabDefinition, type TabName, TABS } from './tabs';
 interface TabButtonProps {
   tab: TabDefinition;
   isActive: boolean;
+  unreadCount: number;
   onPress: () => void;
 }
 
-function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
+function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
+  const label = t(`tabs.${tab.labelKey}`);
   return (
-    <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={unreadCount > 0 ? t('chat.tabWithUnread', { label, count: unreadCount }) : label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <View style={styles.iconSlot}>
         {isActive && <View style={styles.glow} />}
         <Icon
@@ -28,6 +37,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
           size={24}
           color={isActive ? 'accent' : 'muted'}
         />
+        <CountBadge count={unreadCount} style={styles.badge} />
       </View>
       <Text
         variant={isActive ? 'tabStrong' : 'tab'}
@@ -36,7 +46,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
       >
-        {t(`tabs.${tab.labelKey}`)}
+        {label}
       </Text>
     </Touchable>
   );
@@ -44,6 +54,7 @@ function TabButton({ tab, isActive, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <View
       role="tablist"
@@ -56,6 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           key={route.key}
           tab={TABS[route.name as TabName]}
           isActive={index === state.index}
+          unreadCount={route.name === 'Chat' ? unreadMessageCount : 0}
           onPress={() => navigation.navigate(route.name)}
         />
       ))}
@@ -72,7 +84,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
-  iconSlot: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center' },
+  iconSlot: { alignSelf: 'stretch', height: 32, alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: -spacing.xs, left: '52%' },
   glow: {
     position: 'absolute',
     width: 2,

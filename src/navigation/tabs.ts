@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ActiveView } from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import type { tabs } from '@/i18n/en';
+import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { HistoryTabScreen } from '@/screens/history/HistoryScreen';
 import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
 import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
@@ -19,6 +20,12 @@ export interface TabDefinition {
 }
 
 export const TABS: Record<TabName, TabDefinition> = {
+  Chat: {
+    labelKey: 'chat',
+    icon: 'chatbubbles-outline',
+    activeIcon: 'chatbubbles',
+    getComponent: () => ChatScreen,
+  },
   GymHome: {
     labelKey: 'home',
     icon: 'home-outline',
@@ -40,7 +47,7 @@ export const TABS: Record<TabName, TabDefinition> = {
 };
 
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
-  student: ['StudentHome', 'Training'],
-  gym: ['GymHome'],
+  student: ['StudentHome', 'Training', 'Chat'],
+  gym: ['GymHome', 'Chat'],
   family: [],
 };

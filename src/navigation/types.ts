@@ -3,10 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccountParams } from './routes/account';
 import type { AuthParams } from './routes/auth';
+import type { ChatParams } from './routes/chat';
 import type { OnboardingParams } from './routes/onboarding';
 import type { TrainingParams } from './routes/training';
 
 export type TabParamList = {
+  Chat: undefined;
   GymHome: undefined;
   StudentHome: undefined;
   Training: undefined;
@@ -16,6 +18,7 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParams &
   AuthParams &
+  ChatParams &
   OnboardingParams &
   TrainingParams;
 

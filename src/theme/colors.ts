@@ -79,6 +79,11 @@ export function getAvatarGradient(hue: number): [string, string] {
   return [`hsl(${hue}, 72%, 40%)`, `hsl(${(hue + 24) % 360}, 74%, 24%)`];
 }
 
+/** Returns a text color of the same hue as a person's avatar. */
+export function getSenderColor(hue: number): string {
+  return `hsl(${hue}, 92%, 76%)`;
+}
+
 export function getArtworkColors(hue: number): { light: string; shade: string; edge: string } {
   return {
     light: `hsl(${hue}, 86%, 50%)`,

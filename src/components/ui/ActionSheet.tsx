@@ -19,10 +19,12 @@ interface ActionSheetProps {
   actions: (SheetAction | false)[];
   /** Called before the chosen action too. */
   onClose: () => void;
+  /** Rendered above the actions. */
+  children?: ReactNode;
 }
 
 /** The menu of one object. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactNode {
   function runAction(action: SheetAction): void {
     sheetProps.onClose();
     action.onPress();
@@ -30,6 +32,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       <ListCard>
         {actions.map(
           (action) =>

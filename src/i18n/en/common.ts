@@ -65,6 +65,7 @@ export const sync = {
 };
 
 export const tabs = {
+  chat: 'Chat',
   home: 'Home',
   training: 'Training',
 };

@@ -68,6 +68,7 @@ export const sync = {
 };
 
 export const tabs = {
+  chat: 'Messages',
   home: 'Accueil',
   training: 'Mes cours',
 };

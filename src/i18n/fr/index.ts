@@ -1,6 +1,7 @@
 export * from './account';
 export * from './classes';
 export * from './classroom';
+export * from './chat';
 export * from './common';
 export * from './errors';
 export * from './schedule';

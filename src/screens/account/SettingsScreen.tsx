@@ -8,6 +8,7 @@ import { ScrollContent, Text } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 
 import { PreferencesSection } from './PreferencesSection';
+import { SafetySection } from './SafetySection';
 import { SignOutButton } from './SignOutButton';
 
 export function SettingsScreen(): ReactNode {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <ViewSwitcher />
         <PreferencesSection />
+        <SafetySection />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">
           {t('account.version', { version: Constants.expoConfig?.version })}
