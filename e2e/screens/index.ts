@@ -1,7 +1,9 @@
 import { screens as account } from './account';
+import { screens as chat } from './chat';
 import { screens as training } from './training';
 
 export const SCREENS_BY_AREA = {
   account,
+  chat,
   training,
 };

@@ -19,6 +19,7 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
+jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 // The test renderer has no native view tags, and the sheet warns when it finds none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,6 +1,7 @@
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
 from dev.seed.chat import seed_conversations
+from dev.seed.children import seed_children
 from dev.seed.gyms import seed_gyms
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs

@@ -41,10 +41,11 @@ function ThreadComposer({
   }, [replyTo]);
 
   function handleSend(body: string): void {
+    const { id, displayName, role, belt, stripes } = me;
     sendMessage({
       id: createId(),
       conversationId: conversation.id,
-      sender: me,
+      sender: { id, displayName, role, belt, stripes },
       body,
       replyTo,
       createdAt: new Date().toISOString(),
