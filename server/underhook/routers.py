@@ -1,11 +1,10 @@
 from underhook.core import health
 from underhook.features.accounts import router as accounts
-from underhook.features.children import router as children
-from underhook.features.classroom import editor_router as classroom_editor
-from underhook.features.classroom import router as classroom
 from underhook.features.blocks import router as blocks
 from underhook.features.chat import router as chat
 from underhook.features.children import router as children
+from underhook.features.classroom import editor_router as classroom_editor
+from underhook.features.classroom import router as classroom
 from underhook.features.gyms import router as gyms
 from underhook.features.library import router as library
 from underhook.features.media import file_router as media_files

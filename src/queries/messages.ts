@@ -32,9 +32,11 @@ export function useMessages(conversationId: string): PagedQuery<MessageResponse>
     () => () => truncateHistory(queryClient, conversationId),
     [queryClient, conversationId],
   );
+  const path = { id: conversationId };
   return useInfiniteQuery({
-    ...listMessagesInfiniteOptions({ path: { id: conversationId } }),
+    ...listMessagesInfiniteOptions({ path }),
     ...cursorPagination,
+    initialPageParam: { path },
     select: flattenPages,
     refetchOnMount: 'always',
   });
@@ -51,7 +53,12 @@ export function useSendMessage(): (message: UnsentMessage) => void {
       if (!onlineManager.isOnline()) {
         throw new Error(`Message ${id} cannot be sent offline`);
       }
-      return socket.emitEvent('message:send', { id, conversationId, body, replyToId: replyTo?.id });
+      return socket.emitEvent('message:send', {
+        id,
+        conversationId,
+        body,
+        replyToId: replyTo?.id ?? null,
+      });
     },
     onMutate: addUnsentMessage,
     onSuccess: ({ result, error }, message) => {
