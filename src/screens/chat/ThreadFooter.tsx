@@ -41,11 +41,11 @@ function ThreadComposer({
   }, [replyTo]);
 
   function handleSend(body: string): void {
-    const { id, displayName, role, belt, stripes } = me;
+    const { id, displayName, role, belt, stripes, photoId } = me;
     sendMessage({
       id: createId(),
       conversationId: conversation.id,
-      sender: { id, displayName, role, belt, stripes },
+      sender: { id, displayName, role, belt, stripes, photoId },
       body,
       replyTo,
       createdAt: new Date().toISOString(),
