@@ -4,6 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import { TextInput } from 'react-native';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserReminderScheduler } from './browserReminderScheduler';
 
 /** Stand-ins for what a phone has and a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
@@ -12,6 +13,7 @@ export function createBrowserServices(): Partial<Services> {
 
   return {
     DateTimePicker: BrowserDateTimePicker,
+    reminderScheduler: browserReminderScheduler,
     secureStorage: AsyncStorage,
     shareText: async (text) => {
       await Clipboard.setStringAsync(text);

@@ -6,7 +6,7 @@ import { getToday, type IsoDate } from '@/lib/dates';
 const POLL_INTERVAL_MS = 5000;
 const MS_PER_MINUTE = 60_000;
 
-function subscribeToClock(onTick: () => void): () => void {
+export function subscribeToClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', onTick);
   return () => {

@@ -9,6 +9,7 @@ const DATE_STYLES = {
   weekdayShort: { weekday: 'short' },
   weekdayLong: { weekday: 'long' },
   day: { day: 'numeric' },
+  month: { month: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   monthDayLong: { month: 'long', day: 'numeric' },
   monthDayYear: { month: 'short', day: 'numeric', year: 'numeric' },
@@ -19,6 +20,7 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+const ANY_MONDAY = '2024-01-01';
 const MINUTES_PER_HOUR = 60;
 const LONGEST_DURATION_IN_MINUTES = 119;
 const MONTHS_SHOWN_WITHOUT_YEAR = 6;
@@ -68,13 +70,48 @@ export class Formatter {
     return nameByDate[date] ?? this.formatDate(date, isNearby ? 'weekdayMonthDay' : 'monthDayYear');
   }
 
-  /** Formats HH:mm or HH:mm:ss. French always uses 24 hours; English follows the device. */
+  /** `weekday` is 0 for Monday. */
+  formatWeekday(weekday: number, style: 'weekdayNarrow' | 'weekdayShort' | 'weekdayLong'): string {
+    return this.formatDate(addDays(ANY_MONDAY, weekday), style);
+  }
+
+  /** Returns "January 11 – 17", or "Jan 25 – Feb 1" across two months. */
+  formatDateRange(startDate: IsoDate, endDate: IsoDate): string {
+    if (!dayjs(startDate).isSame(endDate, 'month')) {
+      return `${this.formatDate(startDate, 'monthDay')} – ${this.formatDate(endDate, 'monthDay')}`;
+    }
+    return this.t('format.dayRange', {
+      month: this.formatDate(startDate, 'month'),
+      startDay: this.formatDate(startDate, 'day'),
+      endDay: this.formatDate(endDate, 'day'),
+    });
+  }
+
+  formatDateTime(date: IsoDate, time: string): string {
+    return this.t('format.dateAtTime', {
+      date: this.formatDate(date, 'weekdayMonthDay'),
+      time: this.formatTime(time),
+    });
+  }
+
+  /** Returns "Mon, Wed and Fri". Hermes has no Intl.ListFormat. */
+  formatList(items: string[]): string {
+    return items.length > 1
+      ? this.t('format.list', { head: items.slice(0, -1).join(', '), last: items.at(-1) })
+      : items.join('');
+  }
+
+  /** French always uses 24 hours; English follows the device. */
+  uses24Hours(): boolean {
+    return this.language !== 'en' || getCalendars()[0].uses24hourClock === true;
+  }
+
+  /** Formats HH:mm or HH:mm:ss. */
   formatTime(time: string): string {
-    const uses24Hours = this.language !== 'en' || getCalendars()[0].uses24hourClock === true;
     return formatWallClock(this.language, `2000-01-01T${time}`, {
       hour: 'numeric',
       minute: '2-digit',
-      hourCycle: uses24Hours ? 'h23' : 'h12',
+      hourCycle: this.uses24Hours() ? 'h23' : 'h12',
     });
   }
 

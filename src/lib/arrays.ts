@@ -9,3 +9,16 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
+
+/** Returns `[key, items]` pairs in the order in which each key first appears. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): [Key, Item[]][] {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    groups.set(key, [...(groups.get(key) ?? []), item]);
+  }
+  return [...groups];
+}

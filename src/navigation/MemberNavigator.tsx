@@ -5,6 +5,7 @@ import { useMe } from '@/queries/me';
 
 import { accountRoutes } from './routes/account';
 import { chatRoutes } from './routes/chat';
+import { scheduleRoutes } from './routes/schedule';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
@@ -26,6 +27,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountRoutes}
       {chatRoutes}
+      {scheduleRoutes}
       {trainingRoutes}
     </StackContainer>
   );

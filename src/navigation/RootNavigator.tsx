@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useState } from 'react';
 
+import { useClearReminders } from '@/hooks/useClearReminders';
 import { OutboxProvider } from '@/outbox/OutboxProvider';
 import { isMember, MeContext, useMeQuery } from '@/queries/me';
 import { createPersistOptions } from '@/queries/persistence';
@@ -18,6 +19,7 @@ import { StackContainer } from './StackContainer';
 function AccountNavigator(): ReactNode {
   const meQuery = useMeQuery();
   const me = meQuery.data;
+  useClearReminders(me?.gym === null);
   if (!me) {
     return <AccountLoadingScreen query={meQuery} />;
   }
@@ -57,5 +59,6 @@ function SignedOutRoot(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   const userId = useAuthStore((state) => state.session?.userId);
+  useClearReminders(userId === undefined);
   return userId ? <SignedInRoot key={userId} userId={userId} /> : <SignedOutRoot />;
 }

@@ -4,9 +4,10 @@ import type { ActiveView } from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import type { tabs } from '@/i18n/en';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
-import { HistoryTabScreen } from '@/screens/history/HistoryScreen';
 import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
 import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
+import { MyTrainingScreen } from '@/screens/myTraining/MyTrainingScreen';
+import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
 
 import type { TabParamList } from './types';
 
@@ -32,6 +33,12 @@ export const TABS: Record<TabName, TabDefinition> = {
     activeIcon: 'home',
     getComponent: () => GymHomeScreen,
   },
+  Schedule: {
+    labelKey: 'schedule',
+    icon: 'calendar-outline',
+    activeIcon: 'calendar',
+    getComponent: () => ScheduleScreen,
+  },
   StudentHome: {
     labelKey: 'home',
     icon: 'home-outline',
@@ -42,12 +49,12 @@ export const TABS: Record<TabName, TabDefinition> = {
     labelKey: 'training',
     icon: 'calendar-outline',
     activeIcon: 'calendar',
-    getComponent: () => HistoryTabScreen,
+    getComponent: () => MyTrainingScreen,
   },
 };
 
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
   student: ['StudentHome', 'Training', 'Chat'],
-  gym: ['GymHome', 'Chat'],
+  gym: ['GymHome', 'Schedule', 'Chat'],
   family: [],
 };

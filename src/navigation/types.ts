@@ -1,15 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ClassResponse } from '@/api/generated';
+
 import type { AccountParams } from './routes/account';
 import type { AuthParams } from './routes/auth';
 import type { ChatParams } from './routes/chat';
 import type { OnboardingParams } from './routes/onboarding';
+import type { ScheduleParams } from './routes/schedule';
 import type { TrainingParams } from './routes/training';
 
 export type TabParamList = {
   Chat: undefined;
   GymHome: undefined;
+  /** The schedule opens on the day of `addedClass`. */
+  Schedule: { addedClass?: Pick<ClassResponse, 'id' | 'date'> } | undefined;
   StudentHome: undefined;
   Training: undefined;
 };
@@ -20,6 +25,7 @@ export type RootParamList = {
   AuthParams &
   ChatParams &
   OnboardingParams &
+  ScheduleParams &
   TrainingParams;
 
 export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

@@ -75,6 +75,11 @@ export function getTint(name: ColorName): string {
   return `${colors[name]}24`;
 }
 
+/** Returns the translucent border that goes around a tint of the color `name`. */
+export function getOutline(name: ColorName): string {
+  return `${colors[name]}80`;
+}
+
 export function getAvatarGradient(hue: number): [string, string] {
   return [`hsl(${hue}, 72%, 40%)`, `hsl(${(hue + 24) % 360}, 74%, 24%)`];
 }

@@ -1,6 +1,14 @@
-import type { RollResult } from '@/api/generated';
+import type { ClassType, RollResult } from '@/api/generated';
 
 import type { ColorName } from './colors';
+
+export const classTypeColors: Record<ClassType, ColorName> = {
+  fundamentals: 'accent',
+  advanced: 'violet',
+  open_mat: 'success',
+  kids: 'xp',
+  competition: 'danger',
+};
 
 export const rollResultColors: Record<RollResult, ColorName> = {
   win: 'success',

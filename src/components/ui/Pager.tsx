@@ -11,6 +11,8 @@ interface PagerProps {
   hasPrevious?: boolean;
   hasNext?: boolean;
   onStep: (direction: -1 | 1) => void;
+  /** A small control after the title. */
+  accessory?: ReactNode;
 }
 
 /** Steps through weeks or months. */
@@ -21,6 +23,7 @@ export function Pager({
   hasPrevious = true,
   hasNext = true,
   onStep,
+  accessory,
 }: PagerProps): ReactNode {
   return (
     <Row gap="none">
@@ -34,6 +37,7 @@ export function Pager({
       <Text flex aria-live="polite" variant="bodyStrong" align="center">
         {title}
       </Text>
+      {accessory}
       <IconButton
         icon="chevron-forward"
         size={20}

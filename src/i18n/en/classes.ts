@@ -19,7 +19,6 @@ export const classes = {
   class: 'Class',
   classCount_one: '{{count}} class',
   classCount_other: '{{count}} classes',
-  dateAtTime: '{{date}} at {{time}}',
   everyWeekday: 'Every {{weekday}} at {{time}}',
   finished: 'Finished',
   full: 'Class is full',
@@ -38,7 +37,7 @@ export const classes = {
 export const booking = {
   attended: 'Attended',
   booked: 'Booked',
-  bookedMessage: 'Can’t make it? Cancel so someone else can train.',
+  bookedMessage: 'Can’t make it? Cancel to free the spot.',
   bookedTitle: 'You’re booked',
   bookedToast: 'Spot reserved in {{name}}',
   cancel: 'Cancel reservation',
@@ -47,7 +46,7 @@ export const booking = {
   cancelTitle: 'Cancel this reservation?',
   children: 'Your children',
   joinWaitlist: 'Join waitlist',
-  joinWaitlistShort: 'Join waitlist',
+  joinWaitlistShort: 'Waitlist',
   keep: 'Keep it',
   leaveMessage:
     'Joining the waitlist for {{name}} on {{date}} again starts from the back of the line.',

@@ -34,11 +34,14 @@ export const common = {
 };
 
 export const format = {
+  dateAtTime: '{{date}} at {{time}}',
+  dayRange: '{{month}} {{startDay}} – {{endDay}}',
   hours: '{{hours, number}} h',
   hoursAgo: '{{hours}} h ago',
   hoursAndMinutes: '{{hours, number}} h {{minutes, number(minimumIntegerDigits: 2)}}',
   justNow: 'Just now',
   lastWeek: 'Last week',
+  list: '{{head}} and {{last}}',
   minutes: '{{minutes}} min',
   minutesAgo: '{{minutes}} min ago',
   minuteUnit: 'min',
@@ -67,5 +70,6 @@ export const sync = {
 export const tabs = {
   chat: 'Chat',
   home: 'Home',
+  schedule: 'Schedule',
   training: 'Training',
 };

@@ -14,7 +14,7 @@ export const schedule = {
   deleteTitle: 'Delete {{name}} on {{date}}?',
   editClass: 'Edit {{name}} at {{time}}',
   editSubtitle: 'Only this day changes. Other {{weekday}}s stay at {{time}}.',
-  editTitle: 'Edit {{date}}',
+  editTitle: 'Edit {{weekday}}, {{date}}',
   emptyMessage:
     'Pick the days and a time. The next eight weeks fill in, ready for students to book.',
   emptyTitle: 'Add your first class',
@@ -61,6 +61,7 @@ export const series = {
   runningOut_one: '{{count}} weekly class is running out. Extend it so students can keep booking.',
   runningOut_other:
     '{{count}} weekly classes are running out. Extend them so students can keep booking.',
+  runningOutTitle: 'Running out',
   runsOutOn: 'Runs out {{date}}',
   runsUntil: 'Scheduled until {{date}}',
   title: 'Weekly classes',
@@ -92,6 +93,7 @@ export const dayRoster = {
   removeTitle: 'Remove {{name}} from {{className}}?',
   removeUpcomingMessage: 'They’ll be told. A freed spot goes to the first person on the waitlist.',
   removeWalkInMessage: 'Their attendance is removed from this class.',
+  search: 'Search by name',
   title: 'Day roster',
   waitlist: 'Waitlist',
   walkInAdded: '{{name}} marked present',

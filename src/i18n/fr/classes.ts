@@ -19,7 +19,6 @@ export const classes = {
   class: 'Cours',
   classCount_one: '{{count}} cours',
   classCount_other: '{{count}} cours',
-  dateAtTime: '{{date}} à {{time}}',
   everyWeekday: 'Chaque {{weekday}} à {{time}}',
   finished: 'Terminé',
   full: 'Le cours est complet',

@@ -35,11 +35,14 @@ export const common = {
 };
 
 export const format = {
+  dateAtTime: '{{date}} à {{time}}',
+  dayRange: '{{startDay}} – {{endDay}} {{month}}',
   hours: '{{hours, number}} h',
   hoursAgo: 'Il y a {{hours}} h',
   hoursAndMinutes: '{{hours, number}} h {{minutes, number(minimumIntegerDigits: 2)}}',
   justNow: 'À l’instant',
   lastWeek: 'Semaine dernière',
+  list: '{{head}} et {{last}}',
   minutes: '{{minutes}} min',
   minutesAgo: 'Il y a {{minutes}} min',
   minuteUnit: 'min',
@@ -70,5 +73,6 @@ export const sync = {
 export const tabs = {
   chat: 'Messages',
   home: 'Accueil',
+  schedule: 'Horaire',
   training: 'Mes cours',
 };

@@ -14,7 +14,7 @@ export const schedule = {
   deleteTitle: 'Supprimer le cours {{name}} du {{date}}?',
   editClass: 'Modifier {{name}} à {{time}}',
   editSubtitle: 'Seul ce jour change. Les autres {{weekday}}s restent à {{time}}.',
-  editTitle: 'Modifier le {{date}}',
+  editTitle: 'Modifier le {{weekday}} {{date}}',
   emptyMessage:
     'Choisissez les jours et l’heure. Les huit prochaines semaines se remplissent, prêtes à réserver.',
   emptyTitle: 'Ajoutez votre premier cours',
@@ -62,6 +62,7 @@ export const series = {
     '{{count}} cours hebdomadaire arrive à échéance. Prolongez-le pour garder les réservations ouvertes.',
   runningOut_other:
     '{{count}} cours hebdomadaires arrivent à échéance. Prolongez-les pour garder les réservations ouvertes.',
+  runningOutTitle: 'À prolonger',
   runsOutOn: 'Échéance le {{date}}',
   runsUntil: 'Prévu jusqu’au {{date}}',
   title: 'Cours hebdomadaires',
@@ -94,6 +95,7 @@ export const dayRoster = {
   removeUpcomingMessage:
     'Un avis lui sera envoyé. Une place libérée va à la première personne en attente.',
   removeWalkInMessage: 'Sa présence est retirée de ce cours.',
+  search: 'Rechercher par nom',
   title: 'Liste du jour',
   waitlist: 'Liste d’attente',
   walkInAdded: 'Présence de {{name}} notée',

@@ -1,3 +1,4 @@
+import type { ClassResponse } from '@/api/generated';
 import type { IsoDate } from '@/lib/dates';
 import { formOptions, Stack } from '@/navigation/Stack';
 import type { TrainingLog } from '@/outbox/logPreview';
@@ -9,7 +10,7 @@ import { SessionLogScreen } from '@/screens/training/SessionLogScreen';
 import { SessionSavedScreen } from '@/screens/training/SessionSavedScreen';
 
 export type TrainingParams = {
-  SessionLog: { date?: IsoDate } | undefined;
+  SessionLog: { date?: IsoDate; classSession?: ClassResponse } | undefined;
   SessionSaved: { logId: string };
   SessionDetail: { logId: string };
   /** The whole log, so that a refetch cannot replace what the user is editing. */

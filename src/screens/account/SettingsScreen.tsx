@@ -8,6 +8,7 @@ import { ScrollContent, Text } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 
 import { PreferencesSection } from './PreferencesSection';
+import { ReminderSection } from './ReminderSection';
 import { SafetySection } from './SafetySection';
 import { SignOutButton } from './SignOutButton';
 
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <ViewSwitcher />
         <PreferencesSection />
+        <ReminderSection />
         <SafetySection />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { TabHeader } from '@/components/TabHeader';
 import { SegmentedControl } from '@/components/ui';
 import { spacing } from '@/theme';
 
@@ -13,11 +12,11 @@ import { HistoryList } from './HistoryList';
 
 const LAYOUTS = ['list', 'calendar'] as const;
 
-function HistoryContent(): ReactNode {
+export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('list');
   return (
-    <>
+    <Screen header={<StackHeader title={t('history.title')} />}>
       <View style={styles.switcher}>
         <SegmentedControl
           label={t('history.title')}
@@ -28,23 +27,6 @@ function HistoryContent(): ReactNode {
         />
       </View>
       {layout === 'list' ? <HistoryList /> : <HistoryCalendar />}
-    </>
-  );
-}
-
-export function HistoryScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<StackHeader title={t('history.title')} />}>
-      <HistoryContent />
-    </Screen>
-  );
-}
-
-export function HistoryTabScreen(): ReactNode {
-  return (
-    <Screen header={<TabHeader />}>
-      <HistoryContent />
     </Screen>
   );
 }

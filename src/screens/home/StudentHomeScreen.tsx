@@ -9,6 +9,7 @@ import { useProgress } from '@/queries/progress';
 
 import { LogSessionCard } from './LogSessionCard';
 import { ProgressCard } from './ProgressCard';
+import { StudentTodayClasses } from './StudentTodayClasses';
 
 export function StudentHomeScreen(): ReactNode {
   const progressQuery = useProgress();
@@ -21,6 +22,7 @@ export function StudentHomeScreen(): ReactNode {
           {(progress) => <ProgressCard progress={progress} />}
         </QueryView>
         <LogSessionCard />
+        <StudentTodayClasses />
         <RecentSessions maxCount={2} />
       </ScrollContent>
     </Screen>

@@ -11,16 +11,13 @@ import type { Presentation, PresenterContext } from './presentation';
 
 /** The time of the class as the body, and Class Detail as the subject. */
 function presentClass(
-  { date, startTime, durationMin }: NotifiedClass,
-  { t, formatter, navigation }: PresenterContext,
+  { id, date, startTime, durationMin }: NotifiedClass,
+  { formatter, navigation }: PresenterContext,
 ): Pick<Presentation, 'body' | 'openSubject'> {
-  const start = t('classes.dateAtTime', {
-    date: formatter.formatDate(date, 'weekdayMonthDay'),
-    time: formatter.formatTime(startTime),
-  });
+  const start = formatter.formatDateTime(date, startTime);
   return {
     body: `${start} · ${formatter.formatDuration(durationMin)}`,
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => navigation.navigate('ClassDetail', { classId: id }),
   };
 }
 
@@ -54,6 +51,7 @@ export function presentClassCancelled(
     icon: 'close-circle',
     color: 'danger',
     title: context.t('classNotifications.cancelled', { name: classSession.name }),
+    openSubject: () => context.navigation.navigate('DayClasses', { date: classSession.date }),
   };
 }
 
@@ -71,7 +69,7 @@ export function presentSeriesEnded(
     body: t('classNotifications.seriesEndedBody', {
       date: formatter.formatDate(date, 'monthDayLong'),
     }),
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => navigation.navigate('DayClasses', { date }),
   };
 }
 

@@ -9,7 +9,6 @@ import { StackHeader } from '@/components/StackHeader';
 import { SystemPicker } from '@/components/SystemPicker';
 import {
   Button,
-  Field,
   FieldPair,
   FormContent,
   FormStepper,
@@ -17,14 +16,17 @@ import {
   Notice,
   SegmentedControl,
 } from '@/components/ui';
+import { getToday, type IsoDate } from '@/lib/dates';
 import { calculateLogXp } from '@/lib/trainingRules';
 import { useTrainingLogs } from '@/queries/trainingLogs';
 import type { LogContent } from '@/stores/sessionDraft';
 
+import { ClassPicker } from './ClassPicker';
 import { DateChips } from './DateChips';
 import {
   listRecentPartners,
   type SessionFormValues,
+  setFormClass,
   suggestSystems,
   type TagField,
   toLogContent,
@@ -56,6 +58,14 @@ export function SessionForm({
   const recentLogs = useTrainingLogs().data ?? [];
   const rollCount = useWatch({ control, name: 'rolls', compute: (rolls) => rolls.length });
 
+  function changeDate(date: IsoDate | null): void {
+    const today = getToday();
+    if ((date ?? today) !== (form.getValues('date') ?? today)) {
+      setFormClass(form, null);
+    }
+    form.setValue('date', date, { shouldDirty: true });
+  }
+
   return (
     <Screen
       header={<StackHeader isForm title={title} />}
@@ -75,24 +85,10 @@ export function SessionForm({
         <Controller
           control={control}
           name="date"
-          render={({ field }) => <DateChips value={field.value} onChange={field.onChange} />}
+          render={({ field }) => <DateChips value={field.value} onChange={changeDate} />}
         />
         <FieldPair>
-          <Field label={t('training.attire')}>
-            <Controller
-              control={control}
-              name="attire"
-              render={({ field }) => (
-                <SegmentedControl
-                  label={t('training.attire')}
-                  options={Object.values(Attire)}
-                  getOptionLabel={(attire) => t(`training.attires.${attire}`)}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              )}
-            />
-          </Field>
+          <ClassPicker form={form} />
           <FormStepper
             control={control}
             name="durationMin"
@@ -102,6 +98,19 @@ export function SessionForm({
             limits={LIMITS.durationMin}
           />
         </FieldPair>
+        <Controller
+          control={control}
+          name="attire"
+          render={({ field }) => (
+            <SegmentedControl
+              label={t('training.attire')}
+              options={Object.values(Attire)}
+              getOptionLabel={(attire) => t(`training.attires.${attire}`)}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
         <RollsEditor control={control} recentPartners={listRecentPartners(recentLogs)} />
         {TAG_FIELDS.map((name) => (
           <Controller

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Notice } from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { useCreateTrainingLog } from '@/outbox/logMutations';
 import { useMe } from '@/queries/me';
@@ -12,23 +13,47 @@ import { type LogContent, sessionDraft } from '@/stores/sessionDraft';
 import {
   createBlankValues,
   type SessionFormValues,
-  toFormValues,
+  toClassValues,
+  toDraftValues,
   toLogContent,
 } from './formValues';
 import { SessionForm } from './SessionForm';
+import { useSuggestedClass } from './useSuggestedClass';
 
 export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'>): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const me = useMe();
   const createLog = useCreateTrainingLog();
-  const blankValues = { ...createBlankValues(useTrainingLogs().data?.[0]), ...route.params };
+  const { date, classSession: requestedClass } = route.params ?? {};
+  const suggestedClass = useSuggestedClass(date);
+  const initialClass = requestedClass ?? suggestedClass;
+  const initialValues = {
+    ...createBlankValues(useTrainingLogs().data?.[0]),
+    ...(date && { date }),
+    ...(initialClass && toClassValues(initialClass)),
+  };
   const [restoredDraft, setRestoredDraft] = useState(() => sessionDraft.getValue(me.id));
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isDraftOfOtherSession =
+    !!restoredDraft && !!requestedClass && restoredDraft.classId !== requestedClass.id;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(isDraftOfOtherSession);
   const form = useForm<SessionFormValues>({
-    defaultValues: restoredDraft
-      ? { ...toFormValues(restoredDraft), ...route.params }
-      : blankValues,
+    defaultValues: restoredDraft ? toDraftValues(restoredDraft, date) : initialValues,
   });
+
+  // The timetable can load after the form opens. A stored draft means that the form was changed.
+  const prefillUnchangedForm = useEffectEvent((classId: string) => {
+    const isUnchanged = createLog.isIdle && !sessionDraft.getValue(me.id);
+    if (isUnchanged && form.getValues('classId') !== classId) {
+      form.reset(initialValues);
+    }
+  });
+  const initialClassId = initialClass?.id;
+  useEffect(() => {
+    if (initialClassId) {
+      prefillUnchangedForm(initialClassId);
+    }
+  }, [initialClassId]);
 
   useEffect(() => {
     if (createLog.isSuccess) {
@@ -42,7 +67,7 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
   }, [form, me.id, restoredDraft, createLog.isSuccess]);
 
   function discardDraft(): void {
-    form.reset(blankValues);
+    form.reset(initialValues);
     sessionDraft.setValue(me.id, undefined);
     setRestoredDraft(undefined);
     setIsConfirmingDiscard(false);
@@ -74,7 +99,15 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
       {isConfirmingDiscard && (
         <ConfirmSheet
           title={t('training.discardDraftTitle')}
-          message={t('common.discardMessage')}
+          message={
+            isDraftOfOtherSession
+              ? t('classLog.draftMessage', {
+                  date: formatter.formatDate(restoredDraft.date, 'weekdayMonthDayLong'),
+                  name: requestedClass.name,
+                })
+              : t('common.discardMessage')
+          }
+          cancelLabel={t('common.keepEditing')}
           confirmLabel={t('common.discard')}
           onConfirm={discardDraft}
           onClose={() => setIsConfirmingDiscard(false)}

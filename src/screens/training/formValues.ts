@@ -1,4 +1,6 @@
-import type { System } from '@/api/generated';
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { ClassResponse, System } from '@/api/generated';
 import { getToday, type IsoDate } from '@/lib/dates';
 import { normalizeSearchText } from '@/lib/text';
 import type { TrainingLog } from '@/outbox/logPreview';
@@ -38,6 +40,31 @@ export function createBlankValues(lastLog: TrainingLog | undefined): SessionForm
     struggledWith: [],
     notes: '',
   };
+}
+
+/** Returns the values that a log takes from its class. */
+export function toClassValues(classSession: ClassResponse): Partial<SessionFormValues> {
+  const { id, name, date, durationMin } = classSession;
+  // The gym's date can be ahead of the phone's, and a log cannot be dated in the future.
+  return { classId: id, className: name, durationMin, date: date <= getToday() ? date : null };
+}
+
+/** Links the log to `classSession` and takes its duration, or removes the link for null. */
+export function setFormClass(
+  { setValue }: UseFormReturn<SessionFormValues>,
+  classSession: ClassResponse | null,
+): void {
+  const options = { shouldDirty: true };
+  setValue('classId', classSession?.id ?? null, options);
+  setValue('className', classSession?.name ?? null, options);
+  if (classSession) {
+    setValue('durationMin', classSession.durationMin, { ...options, shouldValidate: true });
+  }
+}
+
+/** Returns the values of a draft. Moving it to another `date` removes its class. */
+export function toDraftValues(draft: LogContent, date = draft.date): SessionFormValues {
+  return toFormValues({ ...draft, date, classId: date === draft.date ? draft.classId : null });
 }
 
 /** Lists distinct partner names in their most recent spelling. `logs` is newest first. */

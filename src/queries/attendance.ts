@@ -1,0 +1,26 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { ClassRosterResponse } from '@/api/generated';
+import {
+  listClassRostersOptions,
+  markAttendanceMutation,
+} from '@/api/generated/@tanstack/react-query.gen';
+import type { IsoDate } from '@/lib/dates';
+
+import type { ApiMutation } from './types';
+
+export function useClassRosters(date: IsoDate): UseQueryResult<ClassRosterResponse[]> {
+  return useQuery({
+    ...listClassRostersOptions({ query: { date } }),
+    select: (list) => list.items,
+  });
+}
+
+/** Marks run in the order in which they were made. */
+export function useMarkAttendance(): ApiMutation<typeof markAttendanceMutation> {
+  return useMutation({
+    ...markAttendanceMutation(),
+    meta: { invalidates: ['schedule'] },
+    scope: { id: 'attendance' },
+  });
+}

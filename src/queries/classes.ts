@@ -1,0 +1,109 @@
+import {
+  keepPreviousData,
+  type QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type {
+  ClassesPreviewResponse,
+  ClassResponse,
+  ListClassesData,
+  ListClassesResponse,
+  PreviewClassesData,
+} from '@/api/generated';
+import {
+  createClassesMutation,
+  deleteClassMutation,
+  getClassOptions,
+  listBookedClassesOptions,
+  listClassesOptions,
+  previewClassesOptions,
+  updateClassMutation,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { addDays, DAYS_PER_WEEK, getWeekStart, type IsoDate } from '@/lib/dates';
+
+import type { ApiMutation } from './types';
+
+const meta = { invalidates: ['schedule'] };
+
+function getWeekRange(date: IsoDate): ListClassesData['query'] {
+  const startDate = getWeekStart(date);
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Returns every class of the gym in the week of `date`, in time order. */
+export function useWeekClasses(date: IsoDate): UseQueryResult<ClassResponse[]> {
+  return useQuery({
+    ...listClassesOptions({ query: getWeekRange(date) }),
+    select: (week) => week.items,
+  });
+}
+
+/** Returns the classes of one day, from the same request as `useWeekClasses`. */
+export function useDayClasses(date: IsoDate): UseQueryResult<ClassResponse[]> {
+  return useQuery({
+    ...listClassesOptions({ query: getWeekRange(date) }),
+    select: (week) => week.items.filter((classSession) => classSession.date === date),
+  });
+}
+
+/** Caches the week after that of `date`, so that it opens at once and is readable offline. */
+export function usePrefetchNextWeek(date: IsoDate): void {
+  const queryClient = useQueryClient();
+  const nextWeekStart = addDays(getWeekStart(date), DAYS_PER_WEEK);
+  useEffect(() => {
+    void queryClient.prefetchQuery(listClassesOptions({ query: getWeekRange(nextWeekStart) }));
+  }, [queryClient, nextWeekStart]);
+}
+
+function findCachedClass(queryClient: QueryClient, classId: string): ClassResponse | undefined {
+  return queryClient
+    .getQueriesData<ListClassesResponse>({ queryKey: [{ _id: 'listClasses' }] })
+    .flatMap(([, week]) => week?.items ?? [])
+    .find((classSession) => classSession.id === classId);
+}
+
+export function useClass(classId: string): UseQueryResult<ClassResponse> {
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...getClassOptions({ path: { id: classId } }),
+    initialData: () => findCachedClass(queryClient, classId),
+    initialDataUpdatedAt: 0,
+    // The cached week is refreshed more often, so each visit starts from it.
+    gcTime: 0,
+    meta: { storage: 'never' },
+  });
+}
+
+/** Returns the classes from today on in which the user or one of their children has a spot. */
+export function useBookedClasses(): UseQueryResult<ClassResponse[]> {
+  return useQuery({ ...listBookedClassesOptions(), select: (list) => list.items });
+}
+
+export function useClassesPreview(
+  query: PreviewClassesData['query'],
+  enabled: boolean,
+): UseQueryResult<ClassesPreviewResponse> {
+  return useQuery({
+    ...previewClassesOptions({ query }),
+    enabled,
+    placeholderData: keepPreviousData,
+    meta: { storage: 'never' },
+  });
+}
+
+export function useCreateClasses(): ApiMutation<typeof createClassesMutation> {
+  return useMutation({ ...createClassesMutation(), meta });
+}
+
+export function useUpdateClass(): ApiMutation<typeof updateClassMutation> {
+  return useMutation({ ...updateClassMutation(), meta });
+}
+
+export function useDeleteClass(): ApiMutation<typeof deleteClassMutation> {
+  return useMutation({ ...deleteClassMutation(), meta });
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClassResponse, ReservationResponse } from '@/api/generated';
+import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import {
+  Card,
+  CardSkeleton,
+  getDisplayableData,
+  IconButton,
+  IconTile,
+  ListCard,
+  QueryView,
+  RowContent,
+  ScrollContent,
+} from '@/components/ui';
+import { useNow } from '@/hooks/useClock';
+import { useFormatter } from '@/hooks/useFormatter';
+import { findReservation, getClassPhase } from '@/lib/classes';
+import type { ScreenProps } from '@/navigation/types';
+import { useClass } from '@/queries/classes';
+import { useMe } from '@/queries/me';
+
+import { ChildReservations } from './ChildReservations';
+import { ClassDetailAction } from './ClassDetailAction';
+import { ClassPickSwitch } from './ClassPickSwitch';
+import { ClassSummaryCard } from './ClassSummaryCard';
+
+function ReservationCard({ reservation }: { reservation: ReservationResponse }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {reservation.status === 'booked' ? (
+        <RowContent
+          leading={<IconTile name="checkmark-circle" color="success" />}
+          title={t('booking.bookedTitle')}
+          subtitle={t('booking.bookedMessage')}
+        />
+      ) : (
+        <RowContent
+          leading={<IconTile name="hourglass" color="warning" />}
+          title={t('booking.waitlistTitle', { position: reservation.waitlistPosition })}
+          subtitle={t('booking.waitlistMessage')}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ClassDetail({ classSession }: { classSession: ClassResponse }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { role } = useMe();
+  const phase = getClassPhase(classSession, useNow());
+  const reservation = findReservation(classSession);
+  return (
+    <>
+      <ClassSummaryCard classSession={classSession} phase={phase} />
+      <GymTimeNotice />
+      {phase === 'upcoming' && reservation && <ReservationCard reservation={reservation} />}
+      <ListCard>
+        <ClassPickSwitch
+          seriesId={classSession.seriesId}
+          isPicked={classSession.isPicked}
+          title={t('myTraining.oneOfMine')}
+          subtitle={t('classes.everyWeekday', {
+            weekday: formatter.formatDate(classSession.date, 'weekdayLong'),
+            time: formatter.formatTime(classSession.seriesStartTime),
+          })}
+        />
+      </ListCard>
+      {phase === 'upcoming' && role === 'parent' && (
+        <ChildReservations classSession={classSession} />
+      )}
+    </>
+  );
+}
+
+export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetail'>): ReactNode {
+  const { classId } = route.params;
+  const { t } = useTranslation();
+  const { role } = useMe();
+  const classQuery = useClass(classId);
+  const classSession = getDisplayableData(classQuery);
+  const rosterButton = classSession && role === 'coach' && (
+    <IconButton
+      icon="people-outline"
+      label={t('dayRoster.title')}
+      onPress={() => navigation.navigate('DayRoster', { date: classSession.date, classId })}
+    />
+  );
+  return (
+    <Screen
+      header={<StackHeader title={t('classes.class')} action={rosterButton} />}
+      footer={classSession && <ClassDetailAction classSession={classSession} />}
+    >
+      <ScrollContent>
+        <QueryView query={classQuery} skeleton={<CardSkeleton heights={[170, 90]} />}>
+          {(loadedClass) => <ClassDetail classSession={loadedClass} />}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClassResponse } from '@/api/generated';
+import { ClassAgenda } from '@/components/classes/ClassAgenda';
+import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
+import { WeekPager } from '@/components/classes/WeekPager';
+import { WeekStrip } from '@/components/classes/WeekStrip';
+import { RecentSessions } from '@/components/RecentSessions';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import {
+  Button,
+  EmptyState,
+  ListSkeleton,
+  PageTitle,
+  QueryView,
+  ScrollContent,
+  SegmentedControl,
+} from '@/components/ui';
+import { useNow } from '@/hooks/useClock';
+import { useGymToday } from '@/hooks/useGymToday';
+import { useSelectedDate } from '@/hooks/useSelectedDate';
+import { getClassPhase, isOwnClass } from '@/lib/classes';
+import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/lib/dates';
+import { usePrefetchNextWeek, useWeekClasses } from '@/queries/classes';
+import { useClassSeries } from '@/queries/classSeries';
+
+import { EmptyTimetable } from './EmptyTimetable';
+
+const FILTERS = ['filterMine', 'filterAll'] as const;
+
+export function MyTrainingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useGymToday();
+  const now = useNow();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('filterMine');
+  const [selectedDate, selectDate] = useSelectedDate();
+  const weekQuery = useWeekClasses(selectedDate);
+  const seriesQuery = useClassSeries();
+  usePrefetchNextWeek(selectedDate);
+
+  const isFiltered = filter === 'filterMine';
+  const weekClasses = (weekQuery.data ?? []).filter((item) => !isFiltered || isOwnClass(item));
+  const hasNoPicks = seriesQuery.data?.every((series) => !series.isPicked);
+  const chooseAction = {
+    label: t('myTraining.choose'),
+    onPress: () => navigation.navigate('ChooseClasses'),
+  };
+
+  function renderAgenda(classes: ClassResponse[]): ReactNode {
+    const isEmpty = classes.length === 0;
+    if (isEmpty && seriesQuery.isLoading) {
+      return <ListSkeleton />;
+    }
+    if (isEmpty && seriesQuery.data?.length === 0) {
+      return <EmptyTimetable />;
+    }
+    if (isEmpty && isFiltered && hasNoPicks) {
+      return (
+        <EmptyState
+          icon="star"
+          title={t('myTraining.chooseTitle')}
+          message={t('myTraining.chooseMessage')}
+          action={chooseAction}
+        />
+      );
+    }
+    const weekStart = getWeekStart(selectedDate);
+    const isCurrentWeekOver =
+      weekStart === getWeekStart(today) &&
+      classes.every((item) => getClassPhase(item, now) !== 'upcoming');
+    return (
+      <>
+        <ClassAgenda classes={classes} action={chooseAction} />
+        {(isEmpty || isCurrentWeekOver) && (
+          <EmptyState
+            compact
+            icon="calendar-outline"
+            title={t('myTraining.noneLeftTitle')}
+            message={t('myTraining.noneLeftMessage')}
+            action={{
+              label: t('myTraining.seeNextWeek'),
+              onPress: () => selectDate(addDays(weekStart, DAYS_PER_WEEK)),
+            }}
+          />
+        )}
+        {isEmpty && <Button variant="text" size="small" {...chooseAction} />}
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<TabHeader />}>
+      <ScrollContent>
+        <PageTitle
+          title={t('myTraining.title')}
+          action={
+            <Button
+              size="small"
+              icon="add"
+              label={t('training.logSession')}
+              onPress={() => navigation.navigate('SessionLog')}
+            />
+          }
+        />
+        <SegmentedControl
+          label={t('myTraining.filter')}
+          options={FILTERS}
+          getOptionLabel={(option) => t(`myTraining.${option}`)}
+          value={filter}
+          onChange={setFilter}
+        />
+        <WeekPager selectedDate={selectedDate} onSelectDate={selectDate} />
+        <WeekStrip
+          selectedDate={selectedDate}
+          onSelectDate={selectDate}
+          classDates={weekClasses.map((item) => item.date)}
+        />
+        <GymTimeNotice />
+        <QueryView query={weekQuery}>
+          {() => renderAgenda(weekClasses.filter((item) => item.date >= selectedDate))}
+        </QueryView>
+        <RecentSessions maxCount={3} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui';
+
+export function EmptySchedule(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="calendar"
+      title={t('schedule.emptyTitle')}
+      message={t('schedule.emptyMessage')}
+      action={{
+        icon: 'add',
+        label: t('schedule.addClass'),
+        onPress: () => navigation.navigate('AddClass'),
+      }}
+    />
+  );
+}
