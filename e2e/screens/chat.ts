@@ -2,7 +2,9 @@ import { openMessageActions } from '../support/chat';
 import { type CatalogScreen, fillKey, type Step, tapKey, tapName } from '../support/screenCatalog';
 
 const openChat = tapKey('tabs.chat', 'tab');
-const openGroup = [openChat, tapName(/^Competition team/)];
+/** Leaves the seeded messages unread. */
+const stallMarkRead: Step = (app) => app.page.route('**/conversations/*/read', () => undefined);
+const openGroup = [stallMarkRead, openChat, tapName(/^Competition team/)];
 const openGroupDetail = [...openGroup, tapKey('chat.details')];
 const openActions: Step = (app) => openMessageActions(app, 'I’ll take one, thanks!');
 

@@ -48,9 +48,10 @@ export function cacheMessage(queryClient: QueryClient, message: MessageResponse)
   }
 
   writeMessage();
-  if (queryClient.isFetching({ queryKey })) {
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query && query.state.fetchStatus !== 'idle') {
     // The running fetch replaces the cache with pages that may predate `message`.
-    void queryClient.refetchQueries({ queryKey }, { cancelRefetch: false }).then(writeMessage);
+    void query.promise?.then(writeMessage, writeMessage);
   }
 }
 

@@ -63,7 +63,7 @@ async def seed_groups(session: AsyncSession, seed: SeedGym) -> None:
         SeedMessage(MINUTES_PER_DAY + 44, renata, "Always. Six minutes, starting on the feet."),
         SeedMessage(19, coach, "Registration closes Friday: example.com/open"),
         SeedMessage(18, coach, "Who needs a ride on Saturday?"),
-        SeedMessage(16, alex, "I have two free seats.", {ReactionKind.THANKS: [coach, priya]}),
+        SeedMessage(16, alex, "I have two free seats.", {ReactionKind.THUMBS_UP: [coach, priya]}),
         SeedMessage(15, priya, "I’ll take one, thanks!"),
         SeedMessage(9, marco, "Save me the other. I’ll bring the coffee."),
     ]

@@ -12,7 +12,7 @@ export const chat = {
   deleteTitle: 'Supprimer ce message?',
   deleteUnsentMessage: 'Il n’a pas été envoyé, et son texte sera perdu.',
   deselect: 'Désélectionner {{name}}',
-  details: 'Détails de la conversation',
+  details: 'Détails',
   draftPreview: 'Brouillon : {{text}}',
   emptyAction: 'Lancer une conversation',
   emptyMessage:
@@ -48,12 +48,12 @@ export const chat = {
   reactionCount_one: '{{count}} réaction',
   reactionCount_other: '{{count}} réactions',
   reactions: {
+    checkmark: 'J’y serai',
     fire: 'Feu',
-    fist_bump: 'Poing',
     heart: 'Cœur',
     laugh: 'Rire',
-    thanks: 'Merci',
     thumbs_up: 'Pouce levé',
+    trophy: 'Bravo',
   },
   remove: 'Retirer du groupe',
   removeMessage: 'Cette personne ne verra plus ce groupe ni ses messages.',

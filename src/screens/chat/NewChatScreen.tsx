@@ -124,7 +124,7 @@ export function NewChatScreen({ navigation, route }: ScreenProps<'NewChat'>): Re
             label={getSubmitLabel()}
             disabled={recipients.length === 0}
             isBusy={createConversation.isPending}
-            onPress={isGroup ? submitGroup : startConversation}
+            onPress={isGroup ? submitGroup : () => startConversation()}
           />
         </>
       }

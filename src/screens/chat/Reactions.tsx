@@ -4,20 +4,29 @@ import { StyleSheet } from 'react-native';
 
 import { type MessageResponse, ReactionKind, type ReactionResponse } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { ListCard, ListRow, Row, Sheet, Text, Touchable } from '@/components/ui';
+import {
+  Icon,
+  type IconName,
+  ListCard,
+  ListRow,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useMe } from '@/queries/me';
 import { useSetMessageReaction } from '@/queries/messages';
 import { showToast } from '@/stores/toast';
-import { colors, getTint, radii, sizes, spacing } from '@/theme';
+import { type ColorName, colors, getTint, radii, sizes, spacing } from '@/theme';
 
-const EMOJIS: Record<ReactionKind, string> = {
-  thumbs_up: '👍',
-  heart: '❤️',
-  laugh: '😂',
-  fire: '🔥',
-  fist_bump: '👊',
-  thanks: '🙏',
+const ICONS: Record<ReactionKind, { name: IconName; color: ColorName }> = {
+  thumbs_up: { name: 'thumbs-up', color: 'accent' },
+  heart: { name: 'heart', color: 'danger' },
+  laugh: { name: 'happy', color: 'violet' },
+  fire: { name: 'flame', color: 'streak' },
+  trophy: { name: 'trophy', color: 'xp' },
+  checkmark: { name: 'checkmark-circle', color: 'success' },
 };
 
 interface ReactionSummaryProps {
@@ -25,11 +34,11 @@ interface ReactionSummaryProps {
   onPress: () => void;
 }
 
-/** The pill under a bubble: each emoji in use, and the total count. */
+/** The pill under a bubble: each icon in use, and the total count. */
 export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
-  const emojis = new Set(reactions.map(({ kind }) => EMOJIS[kind]));
+  const kinds = new Set(reactions.map(({ kind }) => kind));
   const hasReacted = reactions.some(({ user }) => user.id === me.id);
   return (
     <Touchable
@@ -38,7 +47,9 @@ export function ReactionSummary({ reactions, onPress }: ReactionSummaryProps): R
       style={styles.summary}
     >
       <Row gap="xs" style={[styles.pill, hasReacted && styles.ownPill]}>
-        <Text variant="secondary">{[...emojis].join(' ')}</Text>
+        {[...kinds].map((kind) => (
+          <Icon key={kind} {...ICONS[kind]} size={14} />
+        ))}
         <Text variant="caption" color="muted">
           {reactions.length}
         </Text>
@@ -80,9 +91,7 @@ export function ReactionPicker({ message, onClose }: ReactionControlProps): Reac
           onPress={() => toggleReaction(kind)}
           style={[styles.option, kind === ownKind && styles.selectedOption]}
         >
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>
-            {EMOJIS[kind]}
-          </Text>
+          <Icon {...ICONS[kind]} size={24} />
         </Touchable>
       ))}
     </Row>
@@ -100,7 +109,8 @@ export function ReactionsSheet({ message, onClose }: ReactionControlProps): Reac
             key={user.id}
             leading={<Avatar person={user} />}
             title={user.displayName}
-            trailing={<Text variant="heading">{EMOJIS[kind]}</Text>}
+            subtitle={t(`chat.reactions.${kind}`)}
+            trailing={<Icon {...ICONS[kind]} size={24} />}
           />
         ))}
       </ListCard>

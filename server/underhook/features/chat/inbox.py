@@ -69,7 +69,7 @@ DETAILS_STATEMENT = (
     .join(Participant)
     .outerjoin(User, User.id == PEER_ID)
     .where(
-        Conversation.id.in_(bindparam("conversation_ids")),
+        Participant.conversation_id.in_(bindparam("conversation_ids")),
         Conversation.gym_id == bindparam("gym_id"),
         Participant.user_id == bindparam("viewer_id"),
     )

@@ -15,8 +15,8 @@ class ReactionKind(StrEnum):
     HEART = auto()
     LAUGH = auto()
     FIRE = auto()
-    FIST_BUMP = auto()
-    THANKS = auto()
+    TROPHY = auto()
+    CHECKMARK = auto()
 
 
 class Conversation(Base):
