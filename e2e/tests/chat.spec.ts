@@ -148,6 +148,16 @@ test('a coach creates a group and adds a member', async ({ app }) => {
   await expect(app.getText('4 members')).toBeVisible();
 });
 
+test('a direct conversation opens from the member list of a group', async ({ app }) => {
+  await openGroup(app, (await createTeam()).coach);
+
+  await app.tapControl('Chat details');
+  await app.tapControl(/^Alex Martin/);
+  await app.tapInSheet('Message Alex');
+
+  await expect(app.getText('Say hello')).toBeVisible();
+});
+
 test('leaving a group removes it from the list', async ({ app }) => {
   await openGroup(app, (await createTeam()).student);
 
