@@ -13,6 +13,15 @@ from underhook.features.notifications import router as notifications
 from underhook.features.progress import router as progress
 from underhook.features.schedule import router as schedule
 from underhook.features.subscriptions import router as subscriptions
+from underhook.features.check_ins import router as check_ins
+from underhook.features.cohorts import router as cohorts
+from underhook.features.dashboard import router as dashboard
+from underhook.features.focus import router as focus
+from underhook.features.gyms import router as gyms
+from underhook.features.leaderboard import router as leaderboard
+from underhook.features.notifications import router as notifications
+from underhook.features.progress import router as progress
+from underhook.features.summaries import router as summaries
 from underhook.features.training import router as training
 
 PUBLIC_ROUTERS = [
@@ -29,6 +38,12 @@ AUTHENTICATED_ROUTERS = [
     blocks.router,
     chat.messages_router,
     chat.router,
+    check_ins.router,
+    cohorts.router,
+    dashboard.router,
+    focus.router,
+    leaderboard.router,
+    summaries.router,
     gyms.router,
     library.router,
     media.router,

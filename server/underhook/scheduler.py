@@ -3,6 +3,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from underhook.core.clock import get_utc_now
 from underhook.core.context import AppContext
 from underhook.features.accounts.service import delete_expired_auth_records
 from underhook.features.media.cleanup import delete_unused_media
@@ -13,6 +14,7 @@ JOB_DEFINITIONS = [
     CONVERT_VIDEO_JOB,
     ENCODE_LONG_VIDEO_JOB,
 ]
+from underhook.features.summaries.generation import generate_due_summaries
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
@@ -29,4 +31,8 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
             # The extra instance returns at once. Without it APScheduler logs each skipped poll.
             max_instances=definition.concurrency + 1,
         )
+    # Every UTC offset is a multiple of 15 minutes. The run at start-up catches up on downtime.
+    scheduler.add_job(
+        generate_due_summaries, "cron", minute="*/15", next_run_time=get_utc_now(), args=[context]
+    )
     return scheduler

@@ -1,6 +1,7 @@
 from dev.seed.chat import seed_conversations
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
+from dev.seed.coaching import seed_coaching
 from dev.seed.gyms import seed_gyms
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
@@ -18,3 +19,4 @@ async def seed_database(context: AppContext) -> None:
         await seed_children(session, seed)
         await seed_schedule(session, seed)
         await seed_conversations(session, seed)
+        await seed_coaching(session, seed)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_utc_now
 from underhook.core.errors import ApiError, ErrorCode
+from underhook.core.locks import acquire_advisory_lock
 from underhook.features.accounts.models import RateLimitEvent
 
 
@@ -26,7 +27,7 @@ def hash_key(limit: RateLimit, subject: str) -> str:
 async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
     """Raise 429 if `subject` has reached `limit`. Locks the pair until the transaction ends."""
     key_hash = hash_key(limit, subject)
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+    await acquire_advisory_lock(session, key_hash)
     result = await session.execute(
         select(func.count()).where(
             RateLimitEvent.key_hash == key_hash, RateLimitEvent.expires_at > get_utc_now()

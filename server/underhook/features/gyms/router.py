@@ -4,7 +4,7 @@ from underhook.core.context import ClientAddress, Context, Transaction
 from underhook.core.errors import ApiError, ErrorCode
 from underhook.core.pagination import Page, PageQuery
 from underhook.core.schemas import SearchQuery
-from underhook.features.accounts.access import CurrentCaller, CurrentMember
+from underhook.features.accounts.access import CurrentCaller, CurrentCoach, CurrentMember
 from underhook.features.accounts.schemas import GymResponse, PersonResponse
 from underhook.features.accounts.service import build_gym_response
 from underhook.features.gyms import service
@@ -34,6 +34,11 @@ async def join_gym(
             return build_gym_response(gym, caller.id)
     # Raised after the commit, so that the failure is counted.
     raise ApiError(404, ErrorCode.INVITE_CODE_INVALID, "inviteCode matches no gym")
+
+
+@router.post("/gym/invite-code")
+async def replace_invite_code(session: Transaction, coach: CurrentCoach) -> GymResponse:
+    return build_gym_response(await service.replace_invite_code(session, coach.gym_id), coach.id)
 
 
 @router.get("/members")

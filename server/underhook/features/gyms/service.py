@@ -79,6 +79,12 @@ async def join_gym(session: AsyncSession, user_id: UUID, gym: Gym, request: Join
     notify_users(session, [gym.owner_coach_id], MemberJoinedContent(), actor_id=user.id)
 
 
+async def replace_invite_code(session: AsyncSession, gym_id: UUID) -> Gym:
+    gym = await session.get_one(Gym, gym_id)
+    gym.invite_code = generate_shareable_code()
+    return gym
+
+
 async def list_members(
     session: AsyncSession, gym_id: UUID, search: str, page: PageRequest
 ) -> Page[PersonResponse]:

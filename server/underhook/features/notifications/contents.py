@@ -8,6 +8,7 @@ from typing import Literal
 from uuid import UUID
 
 from underhook.core.schemas import ApiModel, WallClockTime
+from underhook.core.enums import AdultBelt, System
 
 
 class MemberJoinedContent(ApiModel):
@@ -67,6 +68,28 @@ class AccessGrantedContent(ApiModel):
     kind: Literal["access_granted"] = "access_granted"
 
 
+class FocusAssignedContent(ApiModel):
+    kind: Literal["focus_assigned"] = "focus_assigned"
+    area: str
+    system: System | None
+    week_start: dt.date
+
+
+class RankChangedContent(ApiModel):
+    kind: Literal["rank_changed"] = "rank_changed"
+    belt: AdultBelt
+    stripes: int
+
+
+class CheckInReceivedContent(ApiModel):
+    kind: Literal["check_in_received"] = "check_in_received"
+    mood: int
+
+
+class CheckInRepliedContent(ApiModel):
+    kind: Literal["check_in_replied"] = "check_in_replied"
+
+
 NotificationContent = (
     AccessGrantedContent
     | AccessRequestedContent
@@ -76,4 +99,8 @@ NotificationContent = (
     | MemberJoinedContent
     | SeriesEndedContent
     | WaitlistPromotedContent
+    | FocusAssignedContent
+    | RankChangedContent
+    | CheckInReceivedContent
+    | CheckInRepliedContent
 )

@@ -48,6 +48,10 @@ def calculate_streak_days(log_dates: Iterable[date], today: date) -> int:
     return count_consecutive_periods(set(log_dates), today, ONE_DAY)
 
 
+def is_streak_current(last_training_date: date | None, today: date) -> bool:
+    return last_training_date is not None and calculate_streak_days([last_training_date], today) > 0
+
+
 def calculate_streak_weeks(log_dates: Iterable[date], today: date) -> int:
     week_starts = {get_week_start(log_date) for log_date in log_dates}
     return count_consecutive_periods(week_starts, get_week_start(today), ONE_WEEK)

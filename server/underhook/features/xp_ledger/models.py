@@ -41,3 +41,13 @@ class SkillLevel(Base):
     )
     system: Mapped[System] = mapped_column(primary_key=True)
     points: Mapped[int]
+
+
+class LeaderboardUnlock(Base):
+    """Records that a gym's XP once reached the leaderboard's threshold."""
+
+    __tablename__ = "leaderboard_unlocks"
+
+    gym_id: Mapped[UUID] = mapped_column(
+        ForeignKey("gyms.id", ondelete="CASCADE"), primary_key=True
+    )

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.enums import System
 from underhook.features.accounts.models import User
+from underhook.features.xp_ledger.gym_xp import preserve_leaderboard_unlock
 from underhook.features.xp_ledger.models import SkillLevel, XpEntry, XpSourceType
 
 
@@ -41,9 +42,12 @@ async def remove_award(
     session: AsyncSession, user: User, source_type: XpSourceType, source_id: UUID
 ) -> None:
     entry = await session.get(XpEntry, (user.id, source_type, source_id))
-    if entry:
-        await session.delete(entry)
-        await adjust_totals(session, user, entry, sign=-1)
+    if entry is None:
+        return
+    if user.gym_id:
+        await preserve_leaderboard_unlock(session, user.gym_id)
+    await session.delete(entry)
+    await adjust_totals(session, user, entry, sign=-1)
 
 
 async def adjust_totals(session: AsyncSession, user: User, entry: XpEntry, sign: int) -> None:
