@@ -2,10 +2,15 @@ from underhook.core import health
 from underhook.features.accounts import router as accounts
 from underhook.features.blocks import router as blocks
 from underhook.features.chat import router as chat
+from underhook.features.check_ins import router as check_ins
 from underhook.features.children import router as children
 from underhook.features.classroom import editor_router as classroom_editor
 from underhook.features.classroom import router as classroom
+from underhook.features.cohorts import router as cohorts
+from underhook.features.dashboard import router as dashboard
+from underhook.features.focus import router as focus
 from underhook.features.gyms import router as gyms
+from underhook.features.leaderboard import router as leaderboard
 from underhook.features.library import router as library
 from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
@@ -13,14 +18,6 @@ from underhook.features.notifications import router as notifications
 from underhook.features.progress import router as progress
 from underhook.features.schedule import router as schedule
 from underhook.features.subscriptions import router as subscriptions
-from underhook.features.check_ins import router as check_ins
-from underhook.features.cohorts import router as cohorts
-from underhook.features.dashboard import router as dashboard
-from underhook.features.focus import router as focus
-from underhook.features.gyms import router as gyms
-from underhook.features.leaderboard import router as leaderboard
-from underhook.features.notifications import router as notifications
-from underhook.features.progress import router as progress
 from underhook.features.summaries import router as summaries
 from underhook.features.training import router as training
 

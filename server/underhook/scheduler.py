@@ -8,13 +8,13 @@ from underhook.core.context import AppContext
 from underhook.features.accounts.service import delete_expired_auth_records
 from underhook.features.media.cleanup import delete_unused_media
 from underhook.features.media.processing import CONVERT_VIDEO_JOB, ENCODE_LONG_VIDEO_JOB
+from underhook.features.summaries.generation import generate_due_summaries, revise_changed_summaries
 from underhook.jobs.worker import poll_jobs
 
 JOB_DEFINITIONS = [
     CONVERT_VIDEO_JOB,
     ENCODE_LONG_VIDEO_JOB,
 ]
-from underhook.features.summaries.generation import generate_due_summaries
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
@@ -35,4 +35,5 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler.add_job(
         generate_due_summaries, "cron", minute="*/15", next_run_time=get_utc_now(), args=[context]
     )
+    scheduler.add_job(revise_changed_summaries, "interval", seconds=10, args=[context])
     return scheduler

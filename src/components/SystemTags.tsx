@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { System } from '@/api/generated';
@@ -12,7 +12,10 @@ const TAG_STYLES = {
 
 type TagType = keyof typeof TAG_STYLES;
 
-export function SystemTags(systemsByType: Partial<Record<TagType, System[]>>): ReactNode {
+export function SystemTags({
+  children,
+  ...systemsByType
+}: PropsWithChildren<Partial<Record<TagType, System[]>>>): ReactNode {
   const { t } = useTranslation();
 
   function renderTags(type: TagType): ReactNode[] {
@@ -30,5 +33,12 @@ export function SystemTags(systemsByType: Partial<Record<TagType, System[]>>): R
   }
 
   const tags = [...renderTags('wentWell'), ...renderTags('struggledWith')];
-  return tags.length > 0 && <Row wrap>{tags}</Row>;
+  return (
+    (tags.length > 0 || children) && (
+      <Row wrap>
+        {tags}
+        {children}
+      </Row>
+    )
+  );
 }

@@ -16,7 +16,13 @@ export function useLogTitle(log: TrainingLog): string {
   return log.className ?? t(`training.titleByAttire.${log.attire}`);
 }
 
-export function TrainingLogCard({ log }: { log: TrainingLog }): ReactNode {
+interface TrainingLogCardProps {
+  log: TrainingLog;
+  /** For a coach who views a student's log. */
+  isReadOnly?: boolean;
+}
+
+export function TrainingLogCard({ log, isReadOnly }: TrainingLogCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -28,7 +34,10 @@ export function TrainingLogCard({ log }: { log: TrainingLog }): ReactNode {
     t('training.rollCount', { count: log.rolls.length }),
   ];
   return (
-    <Card gap="sm" onPress={() => navigation.navigate('SessionDetail', { logId: log.id })}>
+    <Card
+      gap="sm"
+      onPress={() => navigation.navigate('SessionDetail', { logId: log.id, isReadOnly })}
+    >
       <Column gap="xxs">
         <Row>
           <Text flex variant="bodyStrong">

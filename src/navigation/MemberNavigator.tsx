@@ -6,6 +6,7 @@ import { useMe } from '@/queries/me';
 import { accountRoutes } from './routes/account';
 import { chatRoutes } from './routes/chat';
 import { scheduleRoutes } from './routes/schedule';
+import { coachingRoutes } from './routes/coaching';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
@@ -28,6 +29,7 @@ export function MemberNavigator(): ReactNode {
       {accountRoutes}
       {chatRoutes}
       {scheduleRoutes}
+      {coachingRoutes}
       {trainingRoutes}
     </StackContainer>
   );

@@ -8,6 +8,7 @@ import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
 import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
 import { MyTrainingScreen } from '@/screens/myTraining/MyTrainingScreen';
 import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
+import { RosterScreen } from '@/screens/roster/RosterScreen';
 
 import type { TabParamList } from './types';
 
@@ -39,6 +40,12 @@ export const TABS: Record<TabName, TabDefinition> = {
     activeIcon: 'calendar',
     getComponent: () => ScheduleScreen,
   },
+  Roster: {
+    labelKey: 'roster',
+    icon: 'people-outline',
+    activeIcon: 'people',
+    getComponent: () => RosterScreen,
+  },
   StudentHome: {
     labelKey: 'home',
     icon: 'home-outline',
@@ -55,6 +62,6 @@ export const TABS: Record<TabName, TabDefinition> = {
 
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
   student: ['StudentHome', 'Training', 'Chat'],
-  gym: ['GymHome', 'Schedule', 'Chat'],
+  gym: ['GymHome', 'Schedule', 'Roster', 'Chat'],
   family: [],
 };

@@ -6,6 +6,7 @@ import type { ClassResponse } from '@/api/generated';
 import type { AccountParams } from './routes/account';
 import type { AuthParams } from './routes/auth';
 import type { ChatParams } from './routes/chat';
+import type { CoachingParams } from './routes/coaching';
 import type { OnboardingParams } from './routes/onboarding';
 import type { ScheduleParams } from './routes/schedule';
 import type { TrainingParams } from './routes/training';
@@ -15,6 +16,8 @@ export type TabParamList = {
   GymHome: undefined;
   /** The schedule opens on the day of `addedClass`. */
   Schedule: { addedClass?: Pick<ClassResponse, 'id' | 'date'> } | undefined;
+  /** `group` is "all", "inactive" or a cohort id. */
+  Roster: { group: string } | undefined;
   StudentHome: undefined;
   Training: undefined;
 };
@@ -24,6 +27,7 @@ export type RootParamList = {
 } & AccountParams &
   AuthParams &
   ChatParams &
+  CoachingParams &
   OnboardingParams &
   ScheduleParams &
   TrainingParams;

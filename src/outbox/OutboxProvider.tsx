@@ -1,6 +1,7 @@
 import { type QueryClient, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { sendCheckIn } from './checkInSender';
 import { sendLogChange } from './logSender';
 import { Outbox } from './Outbox';
 import { OutboxContext } from './OutboxContext';
@@ -12,6 +13,8 @@ function createSender(queryClient: QueryClient): SendChange {
       case 'saveTrainingLog':
       case 'deleteTrainingLog':
         return sendLogChange(queryClient, change, signal);
+      case 'saveCheckIn':
+        return sendCheckIn(queryClient, change, signal);
     }
   };
 }

@@ -2,7 +2,7 @@
 import type { ProgressResponse, TrainingLogResponse } from '@/api/generated';
 import { calculateLogXp } from '@/lib/trainingRules';
 
-import type { LogChange, OutboxEntry, SyncState } from './types';
+import { getSyncState, type LogChange, type OutboxEntry, type SyncState } from './types';
 
 export type TrainingLog = TrainingLogResponse & SyncState;
 
@@ -28,10 +28,8 @@ export function applyChangeToProgress(progress: Progress, change: LogChange): Pr
 }
 
 export function listUnsyncedLogs(entries: OutboxEntry[]): TrainingLog[] {
-  return entries.flatMap(({ change, rejection }) =>
-    change.type === 'saveTrainingLog'
-      ? [{ ...change.log, syncStatus: rejection ? 'rejected' : 'pending', rejection }]
-      : [],
+  return entries.flatMap((entry) =>
+    entry.change.type === 'saveTrainingLog' ? { ...entry.change.log, ...getSyncState(entry) } : [],
   );
 }
 

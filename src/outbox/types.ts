@@ -1,5 +1,5 @@
 import type { ApiErrorCode } from '@/api/ApiError';
-import type { TrainingLogResponse } from '@/api/generated';
+import type { CheckInResponse, TrainingLogResponse } from '@/api/generated';
 import type { IsoDate } from '@/lib/dates';
 
 interface LogChangeBase {
@@ -19,8 +19,14 @@ export interface DeleteLogChange extends LogChangeBase {
 
 export type LogChange = SaveLogChange | DeleteLogChange;
 
+export interface SaveCheckInChange {
+  type: 'saveCheckIn';
+  recordId: string;
+  checkIn: CheckInResponse;
+}
+
 /** These shapes are stored on users' phones. See `FORMAT_VERSION` before changing one. */
-export type OutboxChange = LogChange;
+export type OutboxChange = LogChange | SaveCheckInChange;
 
 export interface OutboxEntry<Change extends OutboxChange = OutboxChange> {
   change: Change;
@@ -32,4 +38,8 @@ export interface OutboxEntry<Change extends OutboxChange = OutboxChange> {
 export interface SyncState {
   syncStatus?: 'pending' | 'rejected';
   rejection?: ApiErrorCode;
+}
+
+export function getSyncState({ rejection }: OutboxEntry): SyncState {
+  return { syncStatus: rejection ? 'rejected' : 'pending', rejection };
 }

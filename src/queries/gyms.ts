@@ -4,6 +4,7 @@ import type { PersonResponse } from '@/api/generated';
 import {
   createGymMutation,
   joinGymMutation,
+  replaceInviteCodeMutation,
   listMembersInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 
@@ -26,4 +27,8 @@ export function useMembers(search = ''): PagedQuery<PersonResponse> {
     placeholderData: keepPreviousData,
     meta: search ? { storage: 'never' } : undefined,
   });
+}
+
+export function useReplaceInviteCode(): ApiMutation<typeof replaceInviteCodeMutation> {
+  return useMutation({ ...replaceInviteCodeMutation(), meta: { invalidates: ['me'] } });
 }

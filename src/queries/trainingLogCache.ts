@@ -6,7 +6,7 @@ import {
   listTrainingLogsInfiniteQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 
-import { flattenPages } from './pagination';
+import { flattenPages, prependIfMissing } from './pagination';
 
 type CachedList = InfiniteData<ListTrainingLogsResponse>;
 
@@ -32,17 +32,6 @@ function replaceInList(
   return { ...list, pages };
 }
 
-function insertIfMissing(list: CachedList, savedLog: TrainingLogResponse): CachedList {
-  const [firstPage, ...laterPages] = list.pages;
-  if (!firstPage || flattenPages(list).some((log) => log.id === savedLog.id)) {
-    return list;
-  }
-  return {
-    ...list,
-    pages: [{ ...firstPage, items: [savedLog, ...firstPage.items] }, ...laterPages],
-  };
-}
-
 /** Writes an accepted change to the cache. `savedLog` is null for a deletion. */
 export function replaceCachedLog(
   queryClient: QueryClient,
@@ -57,7 +46,7 @@ export function replaceCachedLog(
   if (savedLog) {
     queryClient.setQueryData<CachedList>(
       listKey,
-      (list) => list && insertIfMissing(list, savedLog),
+      (list) => list && prependIfMissing(list, savedLog),
     );
     queryClient.setQueryData(getTrainingLogQueryKey({ path: { id: logId } }), savedLog);
   }

@@ -5,7 +5,7 @@ import pytest
 from dev.app import create_dev_app
 from tests.support.coaching import generate_summaries_at, save_check_in
 from tests.support.training import save_log
-from underhook.features.summaries.generation import generate_due_summaries
+from underhook.features.summaries.generation import generate_due_summaries, revise_changed_summaries
 
 WEDNESDAY_DUE_TIME = "2027-01-13T22:00:00-05:00"
 SUNDAY_DUE_TIME = "2027-01-17T22:00:00-05:00"
@@ -92,3 +92,29 @@ async def test_participants_are_listed_by_mat_time(api, context, clock, coach, s
     participants = await coach.get_items(f"/summaries/{summary['id']}/participants")
 
     assert [item["person"]["displayName"] for item in participants] == ["Sam Lee", "Alex Martin"]
+
+
+async def list_session_counts(context, coach, period="day"):
+    await revise_changed_summaries(context)
+    return [
+        summary["sessionCount"] for summary in await coach.get_items("/summaries", period=period)
+    ]
+
+
+@pytest.mark.parametrize(("period", "expected"), [("day", [0, 0, 0, 0, 1]), ("week", [1])])
+async def test_late_log_revises_its_summaries(context, clock, coach, student, period, expected):
+    await generate_summaries_at(context, clock, SUNDAY_DUE_TIME)
+
+    await save_log(student, date="2027-01-13")
+
+    assert await list_session_counts(context, coach, period) == expected
+
+
+async def test_log_moved_to_another_day_revises_both_days(context, clock, coach, student):
+    log = await save_log(student, date="2027-01-13")
+    await generate_summaries_at(context, clock, "2027-01-14T22:00:00-05:00")
+    await revise_changed_summaries(context)
+
+    await save_log(student, log["id"], date="2027-01-14")
+
+    assert await list_session_counts(context, coach) == [1, 0]

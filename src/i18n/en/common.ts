@@ -71,5 +71,6 @@ export const tabs = {
   chat: 'Chat',
   home: 'Home',
   schedule: 'Schedule',
+  roster: 'Roster',
   training: 'Training',
 };

@@ -2,6 +2,7 @@ export * from './account';
 export * from './classes';
 export * from './classroom';
 export * from './chat';
+export * from './coaching';
 export * from './common';
 export * from './errors';
 export * from './schedule';

@@ -74,5 +74,6 @@ export const tabs = {
   chat: 'Messages',
   home: 'Accueil',
   schedule: 'Horaire',
+  roster: 'Élèves',
   training: 'Mes cours',
 };

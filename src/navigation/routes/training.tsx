@@ -12,7 +12,7 @@ import { SessionSavedScreen } from '@/screens/training/SessionSavedScreen';
 export type TrainingParams = {
   SessionLog: { date?: IsoDate; classSession?: ClassResponse } | undefined;
   SessionSaved: { logId: string };
-  SessionDetail: { logId: string };
+  SessionDetail: { logId: string; isReadOnly?: boolean };
   /** The whole log, so that a refetch cannot replace what the user is editing. */
   EditSession: { log: TrainingLog };
   History: undefined;

@@ -7,9 +7,11 @@ import { CardSkeleton, QueryView, ScrollContent, StaleDataNotice } from '@/compo
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { useProgress } from '@/queries/progress';
 
+import { FocusCard } from './FocusCard';
 import { LogSessionCard } from './LogSessionCard';
 import { ProgressCard } from './ProgressCard';
 import { StudentTodayClasses } from './StudentTodayClasses';
+import { StudentShortcuts } from './StudentShortcuts';
 
 export function StudentHomeScreen(): ReactNode {
   const progressQuery = useProgress();
@@ -23,6 +25,8 @@ export function StudentHomeScreen(): ReactNode {
         </QueryView>
         <LogSessionCard />
         <StudentTodayClasses />
+        <StudentShortcuts />
+        <FocusCard />
         <RecentSessions maxCount={2} />
       </ScrollContent>
     </Screen>

@@ -9,13 +9,19 @@ import {
   presentWaitlistPromoted,
 } from './presentClassNotifications';
 import { presentAccessGranted, presentAccessRequested } from './presentClassroomNotifications';
+import {
+  presentCheckInReceived,
+  presentCheckInReplied,
+  presentFocusAssigned,
+  presentRankChanged,
+} from './presentCoaching';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
     icon: 'person-add',
     color: 'success',
     title: t('notifications.memberJoined', { name: actor?.displayName }),
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => actor && navigation.navigate('StudentDetail', { studentId: actor.id }),
   };
 }
 
@@ -38,6 +44,14 @@ export function presentNotification(
       return presentAccessGranted(context);
     case 'access_requested':
       return presentAccessRequested(context);
+    case 'check_in_received':
+      return presentCheckInReceived(content, context);
+    case 'check_in_replied':
+      return presentCheckInReplied(context);
+    case 'focus_assigned':
+      return presentFocusAssigned(content, context);
+    case 'rank_changed':
+      return presentRankChanged(content, context);
     case 'member_joined':
       return presentMemberJoined(context);
   }

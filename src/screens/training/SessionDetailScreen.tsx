@@ -115,7 +115,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
               <SummaryCard log={log} />
               <NotesCard log={log} />
               {log.rolls.length > 0 && <RollList rolls={log.rolls} />}
-              <SessionActions log={log} />
+              {!route.params.isReadOnly && <SessionActions log={log} />}
             </>
           )}
         </QueryView>

@@ -1,4 +1,5 @@
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,6 +9,7 @@ from underhook.core.clock import get_utc_now
 from underhook.core.pagination import Page, PageRequest, fetch_page
 from underhook.features.accounts.authentication import Caller, Member
 from underhook.features.accounts.service import lock_user
+from underhook.features.activity.service import record_changed_day
 from underhook.features.check_ins.access import (
     build_inbox_filter,
     find_own_check_in,
@@ -41,6 +43,8 @@ async def save_check_in(
     )
     if isinstance(caller, Member):
         check_in.gym_id = caller.gym_id
+        local_time = check_in.created_at.astimezone(ZoneInfo(caller.time_zone))
+        record_changed_day(session, caller.gym_id, local_time.date())
         content = CheckInReceivedContent(mood=request.mood)
         notify_users(session, [caller.coach_id], content, actor_id=caller.id)
     session.add(check_in)

@@ -7,8 +7,8 @@ import datetime as dt
 from typing import Literal
 from uuid import UUID
 
-from underhook.core.schemas import ApiModel, WallClockTime
 from underhook.core.enums import AdultBelt, System
+from underhook.core.schemas import ApiModel, WallClockTime
 
 
 class MemberJoinedContent(ApiModel):

@@ -9,6 +9,7 @@ from underhook.core.clock import get_week_start
 from underhook.core.context import AppContext
 from underhook.core.locks import acquire_advisory_lock
 from underhook.features.accounts.models import Gym
+from underhook.features.activity.service import pop_changed_days
 from underhook.features.summaries.figures import calculate_figures
 from underhook.features.summaries.models import Summary, SummaryPeriod
 
@@ -82,3 +83,9 @@ async def revise_summaries(session: AsyncSession, gym_id: UUID, day: date) -> No
     )
     for gym, summary in rows:
         await calculate_figures(session, gym, summary)
+
+
+async def revise_changed_summaries(context: AppContext) -> None:
+    async with context.database.begin_transaction() as session:
+        for gym_id, day in await pop_changed_days(session):
+            await revise_summaries(session, gym_id, day)

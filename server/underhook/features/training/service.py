@@ -10,6 +10,7 @@ from underhook.core.text import normalize_search_text
 from underhook.features.accounts.authentication import Caller
 from underhook.features.accounts.models import User
 from underhook.features.accounts.service import lock_user, set_streak
+from underhook.features.activity.service import record_changed_day
 from underhook.features.schedule.access import find_gym_class
 from underhook.features.schedule.models import ClassSession
 from underhook.features.training import rules
@@ -34,11 +35,14 @@ async def save_log(
         log = TrainingLog(id=log_id, user_id=user.id, gym_id=user.gym_id)
     elif request.edited_at and request.edited_at <= log.edited_at:
         return log
+    else:
+        record_changed_day(session, log.gym_id, log.date)
 
     class_session = await find_gym_class(session, log.gym_id, request.class_id)
     apply_request(log, request)
     link_class(log, class_session)
     session.add(log)
+    record_changed_day(session, log.gym_id, log.date)
     await set_award(session, user, XpSourceType.TRAINING_LOG, log.id, build_award(log))
     await replay_streak(session, user)
     return log
@@ -51,6 +55,7 @@ async def delete_log(session: AsyncSession, caller: Caller, log_id: UUID) -> Non
     await session.merge(TrainingLogTombstone(user_id=user.id, log_id=log_id))
     if log:
         await session.delete(log)
+        record_changed_day(session, log.gym_id, log.date)
         await remove_award(session, user, XpSourceType.TRAINING_LOG, log_id)
         await replay_streak(session, user)
 

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0002"
-down_revision = "0001"
+revision = "0005"
+down_revision = "0004"
 
 
 def upgrade() -> None:
@@ -60,6 +60,16 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_focus_assignments_coach_id"), "focus_assignments", ["coach_id"], unique=False
+    )
+    op.create_table(
+        "changed_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gym_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gym_id"], ["gyms.id"], name=op.f("fk_changed_days_gym_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_changed_days")),
     )
     op.create_table(
         "check_ins",

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDashboard } from '@/queries/dashboard';
+
+import { type Shortcut, ShortcutGrid } from './ShortcutGrid';
+
+export function GymShortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const unansweredCount = useDashboard().data?.unansweredCheckInCount;
+  const shortcuts: Shortcut[] = [
+    {
+      icon: 'trophy-outline',
+      label: t('leaderboard.title'),
+      onPress: () => navigate('Leaderboard'),
+    },
+    {
+      icon: 'pulse-outline',
+      label: t('checkIns.inbox'),
+      badgeCount: unansweredCount,
+      onPress: () => navigate('CheckInInbox'),
+    },
+    {
+      icon: 'newspaper-outline',
+      label: t('summaries.title'),
+      onPress: () => navigate('Summaries'),
+    },
+  ];
+  return <ShortcutGrid shortcuts={shortcuts} />;
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Shortcut, ShortcutGrid } from './ShortcutGrid';
+
+export function StudentShortcuts(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const shortcuts: Shortcut[] = [
+    { icon: 'happy-outline', label: t('checkIns.title'), onPress: () => navigate('CheckIn') },
+  ];
+  return <ShortcutGrid shortcuts={shortcuts} />;
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FocusResponse } from '@/api/generated';
+import { ProgressSummaryCard } from '@/components/ProgressSummaryCard';
+import { Screen } from '@/components/Screen';
+import { SkillsCard } from '@/components/SkillsCard';
+import { StackHeader } from '@/components/StackHeader';
+import {
+  CardSkeleton,
+  ListCard,
+  ListRow,
+  QueryView,
+  ScrollContent,
+  SectionHeader,
+} from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getFocusLabel } from '@/i18n/focusLabel';
+import type { ScreenProps } from '@/navigation/types';
+import { useStudent } from '@/queries/students';
+
+import { StudentIdentityCard } from './StudentIdentityCard';
+
+function RecordLinks({ studentId }: { studentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="journal-outline"
+        title={t('roster.trainingLog')}
+        onPress={() => navigation.navigate('StudentLogs', { studentId })}
+      />
+      <ListRow
+        icon="pulse-outline"
+        title={t('checkIns.inbox')}
+        onPress={() => navigation.navigate('CheckInInbox', { studentId })}
+      />
+    </ListCard>
+  );
+}
+
+function FocusHistory({ assignments }: { assignments: FocusResponse[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    assignments.length > 0 && (
+      <>
+        <SectionHeader title={t('focus.history')} />
+        <ListCard>
+          {assignments.map((focus) => (
+            <ListRow
+              key={focus.id}
+              icon="locate"
+              title={getFocusLabel(t, focus)}
+              subtitle={t('focus.weekOf', {
+                date: formatter.formatDate(focus.weekStart, 'monthDay'),
+              })}
+            />
+          ))}
+        </ListCard>
+      </>
+    )
+  );
+}
+
+export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): ReactNode {
+  const { studentId } = route.params;
+  const { t } = useTranslation();
+  const studentQuery = useStudent(studentId);
+  return (
+    <Screen header={<StackHeader title={t('roster.member')} />}>
+      <ScrollContent>
+        <QueryView query={studentQuery} skeleton={<CardSkeleton heights={[320, 120, 180]} />}>
+          {(detail) => (
+            <>
+              <StudentIdentityCard detail={detail} />
+              <RecordLinks studentId={studentId} />
+              <SectionHeader title={t('progress.title')} />
+              <ProgressSummaryCard progress={detail.progress} weeklyGoal={detail.weeklyGoal} />
+              {detail.skills.length > 0 && <SkillsCard skills={detail.skills} />}
+              <FocusHistory assignments={detail.focusHistory} />
+            </>
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}
