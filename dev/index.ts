@@ -1,9 +1,10 @@
 import { startApp } from '@/App';
 import { createDeviceServices } from '@/services/deviceServices';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { DevSettings, Platform } from 'react-native';
 
 import { createBrowserServices } from './browser/browserServices';
+import { expireFakePurchases, fakeBilling } from './fakeBilling';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -16,10 +17,18 @@ function getApiUrl(): string {
   return `http://${new URL(bundleUrl).hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
+// A browser has no dev menu, so there the function is called from the console.
+if (isBrowser) {
+  Object.assign(globalThis, { expireFakePurchases });
+} else {
+  DevSettings.addMenuItem('Expire classroom purchases', expireFakePurchases);
+}
+
 startApp({
   apiUrl: getApiUrl(),
   services: {
     ...createDeviceServices(),
+    billing: fakeBilling,
     ...(isBrowser && createBrowserServices()),
   },
 });

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
 import { TextInput } from 'react-native';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -10,10 +11,27 @@ import { browserReminderScheduler } from './browserReminderScheduler';
 export function createBrowserServices(): Partial<Services> {
   // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // expo-video ignores the promise of `video.play()`, which rejects if a pause comes first.
+  window.addEventListener('unhandledrejection', (event) => {
+    if (event.reason instanceof DOMException && event.reason.message.includes('play()')) {
+      event.preventDefault();
+    }
+  });
 
   return {
     DateTimePicker: BrowserDateTimePicker,
     reminderScheduler: browserReminderScheduler,
+    isPictureInPictureSupported: () => document.pictureInPictureEnabled,
+    lockOrientation: async () => undefined,
+    pickMedia: async () => {
+      const options = { type: ['image/*', 'video/*'], base64: false };
+      const [asset] = (await getDocumentAsync(options)).assets ?? [];
+      return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? 0 } : null;
+    },
+    readFilePart: async (uri, offset, length) => {
+      const blob = await (await fetch(uri)).blob();
+      return { content: blob.slice(offset, offset + length), release: () => undefined };
+    },
     secureStorage: AsyncStorage,
     shareText: async (text) => {
       await Clipboard.setStringAsync(text);

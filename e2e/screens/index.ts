@@ -1,11 +1,13 @@
 import { screens as account } from './account';
 import { screens as chat } from './chat';
-import { screens as schedule } from './schedule';
+import { screens as classroom } from './classroom';
 import { screens as coaching } from './coaching';
+import { screens as schedule } from './schedule';
 import { screens as training } from './training';
 
 export const SCREENS_BY_AREA = {
   account,
+  classroom,
   chat,
   schedule,
   coaching,

@@ -10,6 +10,11 @@ interface ApiClientOptions {
   onTokenRejected: () => void;
 }
 
+/** Resolves a URL from a response, which is either absolute or a path on the API's address. */
+export function resolveApiUrl(url: string): string {
+  return url.startsWith('/') ? `${client.getConfig().baseURL}${url}` : url;
+}
+
 export function configureApiClient({ baseUrl, getToken, onTokenRejected }: ApiClientOptions): void {
   client.setConfig({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, auth: getToken });
   client.instance.interceptors.response.use(undefined, (error: AxiosError) => {

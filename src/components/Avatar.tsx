@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import type { PersonResponse } from '@/api/generated';
 import { deriveHue } from '@/lib/hue';
 import { getInitials } from '@/lib/text';
+import { usePhotoUrl } from '@/queries/media';
 import { getAvatarGradient, radii, type TextVariant } from '@/theme';
 
+import { MediaImage } from './media/MediaImage';
 import { Text } from './ui';
 
 const SIZES = {
@@ -16,8 +18,13 @@ const SIZES = {
   extraLarge: { diameter: 88, variant: 'title' },
 } satisfies Record<string, { diameter: number; variant: TextVariant }>;
 
+function Photo({ photoId }: { photoId: string }): ReactNode {
+  const url = usePhotoUrl(photoId);
+  return url ? <MediaImage mediaId={photoId} url={url} /> : null;
+}
+
 interface AvatarProps {
-  person: Pick<PersonResponse, 'id' | 'displayName'>;
+  person: Pick<PersonResponse, 'id' | 'displayName'> & Partial<Pick<PersonResponse, 'photoId'>>;
   size?: keyof typeof SIZES;
 }
 
@@ -34,6 +41,7 @@ export function Avatar({ person, size = 'medium' }: AvatarProps): ReactNode {
       <Text variant={variant} maxFontSizeMultiplier={1.1}>
         {getInitials(person.displayName)}
       </Text>
+      {person.photoId ? <Photo photoId={person.photoId} /> : null}
     </LinearGradient>
   );
 }

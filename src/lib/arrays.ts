@@ -2,6 +2,11 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 
+export function moveItem<Item>(items: readonly Item[], item: Item, targetIndex: number): Item[] {
+  const otherItems = items.filter((other) => other !== item);
+  return [...otherItems.slice(0, targetIndex), item, ...otherItems.slice(targetIndex)];
+}
+
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

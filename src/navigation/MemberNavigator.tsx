@@ -5,8 +5,9 @@ import { useMe } from '@/queries/me';
 
 import { accountRoutes } from './routes/account';
 import { chatRoutes } from './routes/chat';
-import { scheduleRoutes } from './routes/schedule';
+import { classroomRoutes } from './routes/classroom';
 import { coachingRoutes } from './routes/coaching';
+import { scheduleRoutes } from './routes/schedule';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
 import { StackContainer } from './StackContainer';
@@ -28,6 +29,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {accountRoutes}
       {chatRoutes}
+      {classroomRoutes}
       {scheduleRoutes}
       {coachingRoutes}
       {trainingRoutes}

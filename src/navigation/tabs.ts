@@ -4,11 +4,12 @@ import type { ActiveView } from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import type { tabs } from '@/i18n/en';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
+import { ClassroomTabScreen } from '@/screens/classroom/ClassroomScreen';
 import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
 import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
 import { MyTrainingScreen } from '@/screens/myTraining/MyTrainingScreen';
-import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
 import { RosterScreen } from '@/screens/roster/RosterScreen';
+import { ScheduleScreen } from '@/screens/schedule/ScheduleScreen';
 
 import type { TabParamList } from './types';
 
@@ -27,6 +28,12 @@ export const TABS: Record<TabName, TabDefinition> = {
     icon: 'chatbubbles-outline',
     activeIcon: 'chatbubbles',
     getComponent: () => ChatScreen,
+  },
+  Classroom: {
+    labelKey: 'classroom',
+    icon: 'play-circle-outline',
+    activeIcon: 'play-circle',
+    getComponent: () => ClassroomTabScreen,
   },
   GymHome: {
     labelKey: 'home',
@@ -61,7 +68,7 @@ export const TABS: Record<TabName, TabDefinition> = {
 };
 
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
-  student: ['StudentHome', 'Training', 'Chat'],
-  gym: ['GymHome', 'Schedule', 'Roster', 'Chat'],
+  student: ['StudentHome', 'Training', 'Classroom', 'Chat'],
+  gym: ['GymHome', 'Schedule', 'Roster', 'Classroom', 'Chat'],
   family: [],
 };

@@ -6,6 +6,7 @@ import type { ClassResponse } from '@/api/generated';
 import type { AccountParams } from './routes/account';
 import type { AuthParams } from './routes/auth';
 import type { ChatParams } from './routes/chat';
+import type { ClassroomParams } from './routes/classroom';
 import type { CoachingParams } from './routes/coaching';
 import type { OnboardingParams } from './routes/onboarding';
 import type { ScheduleParams } from './routes/schedule';
@@ -13,6 +14,7 @@ import type { TrainingParams } from './routes/training';
 
 export type TabParamList = {
   Chat: undefined;
+  Classroom: undefined;
   GymHome: undefined;
   /** The schedule opens on the day of `addedClass`. */
   Schedule: { addedClass?: Pick<ClassResponse, 'id' | 'date'> } | undefined;
@@ -28,6 +30,7 @@ export type RootParamList = {
   AuthParams &
   ChatParams &
   CoachingParams &
+  ClassroomParams &
   OnboardingParams &
   ScheduleParams &
   TrainingParams;

@@ -34,6 +34,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));
 // The test renderer has no native view tags, and the sheet warns when it finds none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

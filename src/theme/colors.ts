@@ -7,6 +7,8 @@ export const colors = {
   raised: '#0B2152',
   track: '#0B2A6B',
   scrim: 'rgba(1, 4, 12, 0.72)',
+  videoBackground: '#000000',
+  videoTrack: 'rgba(255, 255, 255, 0.34)',
   transparent: 'transparent',
 
   border: 'rgba(70, 130, 255, 0.26)',
@@ -37,6 +39,8 @@ export const gradients = {
   chartBar: ['#2FA8FF', '#1F3FD6'],
   chartBarActive: ['#5BF5B0', '#2FC3FF'],
   tabBar: ['#030C22', '#061A4A'],
+  coverFade: ['rgba(3, 10, 23, 0)', 'rgba(3, 10, 23, 0.42)', '#030A17'],
+  videoScrim: ['rgba(1, 4, 12, 0.12)', 'rgba(1, 4, 12, 0.3)', 'rgba(1, 4, 12, 0.72)'],
   logo: ['#5FDCFF', '#1E8BFF', '#2447FF'],
 } as const;
 

@@ -1,9 +1,12 @@
 """Ready media items, written straight to storage because real encodes would take minutes."""
 
+from fractions import Fraction
 from pathlib import Path
+from typing import Any
 from uuid import uuid4
 
 import av
+from av.container import OutputContainer
 from PIL import Image
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,6 +23,16 @@ FRAME_SIZE = (640, 360)
 # At one frame per second, this is also the length of a segment in seconds.
 GOP_FRAME_COUNT = 30
 ENCODER_OPTIONS = {"preset": "ultrafast", "tune": "zerolatency", "qp": "24", "threads": "1"}
+
+
+def mux_packet_at(
+    output: OutputContainer, packet: "av.Packet[Any]", index: int, duration_sec: Fraction
+) -> None:
+    """Write `packet` as number `index` of a stream whose packets each last `duration_sec`."""
+    packet.time_base = duration_sec
+    packet.pts = packet.dts = index
+    packet.duration = 1
+    output.mux(packet)
 
 
 def write_slideshow(
@@ -39,10 +52,7 @@ def write_slideshow(
                 packets += stream.encode(frame)
             for time_sec in range(start_sec, end_sec):
                 packet = packets[(time_sec - start_sec) % GOP_FRAME_COUNT]
-                packet.time_base = 1
-                packet.pts = packet.dts = time_sec
-                packet.duration = 1
-                output.mux(packet)
+                mux_packet_at(output, packet, time_sec, Fraction(1))
 
 
 async def create_media(

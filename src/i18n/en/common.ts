@@ -69,6 +69,7 @@ export const sync = {
 
 export const tabs = {
   chat: 'Chat',
+  classroom: 'Classroom',
   home: 'Home',
   schedule: 'Schedule',
   roster: 'Roster',

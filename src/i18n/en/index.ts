@@ -5,6 +5,7 @@ export * from './chat';
 export * from './coaching';
 export * from './common';
 export * from './errors';
+export * from './media';
 export * from './schedule';
 export * from './training';
 export * from './vocabulary';

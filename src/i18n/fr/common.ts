@@ -72,6 +72,7 @@ export const sync = {
 
 export const tabs = {
   chat: 'Messages',
+  classroom: 'Académie',
   home: 'Accueil',
   schedule: 'Horaire',
   roster: 'Élèves',

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/Avatar';
 import { Belt, useRankLabel } from '@/components/Belt';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -20,6 +19,8 @@ import { calculateLevel } from '@/lib/trainingRules';
 import type { ScreenProps } from '@/navigation/types';
 import { useMe } from '@/queries/me';
 import { useProgress } from '@/queries/progress';
+
+import { ProfilePhoto } from './ProfilePhoto';
 
 function TotalsCard(): ReactNode {
   const { t } = useTranslation();
@@ -51,9 +52,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
     <Screen header={<StackHeader title={t('account.profile')} />}>
       <ScrollContent>
         <Card highlighted>
-          <Column align="center">
-            <Avatar person={me} size="extraLarge" />
-          </Column>
+          <ProfilePhoto />
           <Column>
             <Text role="heading" variant="title" align="center">
               {me.displayName}

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RestorePurchasesButton } from '@/components/RestorePurchasesButton';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { ScrollContent, Text } from '@/components/ui';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         <PreferencesSection />
         <ReminderSection />
         <SafetySection />
+        <RestorePurchasesButton variant="secondary" icon="refresh" />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">
           {t('account.version', { version: Constants.expoConfig?.version })}

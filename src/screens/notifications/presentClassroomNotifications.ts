@@ -5,7 +5,7 @@ export function presentAccessRequested({ t, navigation, actor }: PresenterContex
     icon: 'key',
     color: 'warning',
     title: t('classroom.accessRequestedNotification', { name: actor?.displayName }),
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => navigation.navigate('Subscribers'),
   };
 }
 
@@ -14,6 +14,6 @@ export function presentAccessGranted({ t, navigation, actor }: PresenterContext)
     icon: 'lock-open',
     color: 'success',
     title: t('classroom.accessGrantedNotification', { name: actor?.displayName }),
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => actor && navigation.navigate('CoachClassroom', { coachId: actor.id }),
   };
 }

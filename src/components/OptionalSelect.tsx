@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+
+import { OptionSheet, SelectField } from './ui';
+
+const NO_VALUE = 0;
+
+interface OptionalSelectProps<Value> {
+  label: string;
+  /** The label of the choice that sets `value` to null. */
+  emptyLabel: string;
+  options: Value[];
+  getOptionLabel: (option: Value) => string;
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+}
+
+/** A field that chooses one of `options` in a sheet, or none. */
+export function OptionalSelect<Value extends string>({
+  label,
+  emptyLabel,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: OptionalSelectProps<Value>): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function getLabel(option: Value | typeof NO_VALUE): string {
+    return option === NO_VALUE ? emptyLabel : getOptionLabel(option);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        valueLabel={getLabel(value ?? NO_VALUE)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet<Value | typeof NO_VALUE>
+          title={label}
+          options={[NO_VALUE, ...options]}
+          getOptionLabel={getLabel}
+          value={value ?? NO_VALUE}
+          onSelect={(option) => {
+            setIsSheetOpen(false);
+            onChange(option === NO_VALUE ? null : option);
+          }}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import type { ClassroomSummary } from '@/api/generated';
+import { GradientFill, MatArtwork } from '@/components/ui';
+import { deriveHue } from '@/lib/hue';
+
+import { MediaImage } from './MediaImage';
+
+interface ClassroomCoverProps {
+  classroom: Pick<ClassroomSummary, 'coach' | 'coverId' | 'coverUrl'>;
+}
+
+/** Cover art that fills its parent, and darkens towards the bottom to carry a title. */
+export function ClassroomCover({ classroom }: ClassroomCoverProps): ReactNode {
+  const { coach, coverId, coverUrl } = classroom;
+  return (
+    <>
+      {coverId && coverUrl ? (
+        <MediaImage mediaId={coverId} url={coverUrl} />
+      ) : (
+        <MatArtwork hue={deriveHue(coach.id)} />
+      )}
+      <GradientFill name="coverFade" />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { VideoSummary } from '@/api/generated';
+import {
+  EmptyState,
+  ListCard,
+  ListRow,
+  LoadMoreButton,
+  QueryView,
+  SearchField,
+  SelectionMark,
+  Sheet,
+} from '@/components/ui';
+import { useMe } from '@/queries/me';
+import { useVideos } from '@/queries/videos';
+
+import { getAudienceLabel } from './videoLabels';
+import { VideoListSkeleton } from './VideoListSkeleton';
+import { VideoThumbnail } from './VideoThumbnail';
+
+interface VideoPickerSheetProps {
+  title: string;
+  subtitle?: string;
+  /** `radio` for one video, where the caller closes the sheet in `onToggle`. */
+  role?: 'checkbox' | 'radio';
+  selectedIds: string[];
+  onToggle: (video: VideoSummary) => void;
+  /** The confirm button, with its error. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+/** Searches the coach's own videos, and shows who may open each. */
+export function VideoPickerSheet({
+  role = 'checkbox',
+  selectedIds,
+  onToggle,
+  ...sheetProps
+}: VideoPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const videosQuery = useVideos({ coachId: useMe().id, search });
+
+  function renderVideos(videos: VideoSummary[]): ReactNode {
+    if (videos.length === 0) {
+      return (
+        <EmptyState
+          compact
+          icon="film-outline"
+          title={search ? t('common.noResults', { search }) : t('video.noVideosTitle')}
+          message={search ? t('video.noResultsMessage') : t('video.noVideosMessage')}
+        />
+      );
+    }
+    return (
+      <ListCard>
+        {videos.map((video) => (
+          <ListRow
+            key={video.id}
+            role={role}
+            aria-checked={selectedIds.includes(video.id)}
+            leading={<VideoThumbnail video={video} size="small" />}
+            title={video.title}
+            subtitle={getAudienceLabel(t, video)}
+            trailing={<SelectionMark isSelected={selectedIds.includes(video.id)} />}
+            onPress={() => onToggle(video)}
+          />
+        ))}
+      </ListCard>
+    );
+  }
+
+  return (
+    <Sheet {...sheetProps} fullHeight>
+      <SearchField label={t('video.search')} onSearch={setSearch} />
+      <QueryView compact query={videosQuery} skeleton={<VideoListSkeleton />}>
+        {renderVideos}
+      </QueryView>
+      <LoadMoreButton query={videosQuery} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { VideoSummary } from '@/api/generated';
+import { getAudienceLabel } from '@/components/media/videoLabels';
+import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
+import { VideoUploadList } from '@/components/media/VideoUploadList';
+import { ReorderableRow } from '@/components/ReorderableRow';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { Button, EmptyState, ErrorNotice, ListCard, QueryList } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+import { useClassroom, useClassroomItems, useSaveClassroomItem } from '@/queries/classrooms';
+import { useMe } from '@/queries/me';
+import { showToast } from '@/stores/toast';
+
+import { ItemMenu } from './ItemMenu';
+
+export function EditClassroomTabScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditClassroomTab'>): ReactNode {
+  const { t } = useTranslation();
+  const { tabId } = route.params;
+  const coachId = useMe().id;
+  const tabs = useClassroom(coachId).data?.tabs ?? [];
+  const itemsQuery = useClassroomItems(coachId, { tabId });
+  const saveItem = useSaveClassroomItem();
+  const [menuVideo, setMenuVideo] = useState<VideoSummary>();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const videoIds = itemsQuery.data?.map((video) => video.id) ?? [];
+
+  function swapAdjacentItems(firstIndex: number): void {
+    const [beforeVideoId, id] = videoIds.slice(firstIndex);
+    if (id) {
+      saveItem.mutate({ path: { id }, body: { tabId, beforeVideoId } });
+    }
+  }
+
+  function addVideo({ id, title }: VideoSummary): void {
+    setIsPickerOpen(false);
+    saveItem.mutate(
+      { path: { id }, body: { tabId } },
+      { onSuccess: () => showToast(t('classroomEditor.itemAdded', { title })) },
+    );
+  }
+
+  function renderVideo(video: VideoSummary): ReactNode {
+    const index = videoIds.indexOf(video.id);
+    return (
+      <ListCard>
+        <ReorderableRow
+          title={video.title}
+          subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
+          index={index}
+          rowCount={videoIds.length}
+          isMoving={saveItem.isPending}
+          onMove={(targetIndex) => swapAdjacentItems(Math.min(index, targetIndex))}
+          onPress={() => setMenuVideo(video)}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={tabs.find((tab) => tab.id === tabId)?.name ?? ''} />}
+      footer={
+        <>
+          <ErrorNotice error={saveItem.error} />
+          <Button
+            icon="add"
+            label={t('videoEditor.add')}
+            onPress={() => navigation.navigate('AddVideo', { tabId })}
+          />
+          <Button
+            variant="text"
+            label={t('classroomEditor.addFromLibrary')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </>
+      }
+    >
+      <QueryList
+        query={itemsQuery}
+        renderItem={renderVideo}
+        header={<VideoUploadList />}
+        emptyState={
+          <EmptyState
+            icon="videocam"
+            title={t('classroom.emptyTitle')}
+            message={t('classroom.emptyOwnerMessage')}
+          />
+        }
+      />
+      {menuVideo && (
+        <ItemMenu
+          video={menuVideo}
+          otherTabs={tabs.filter((tab) => tab.id !== tabId)}
+          onClose={() => setMenuVideo(undefined)}
+        />
+      )}
+      {isPickerOpen && (
+        <VideoPickerSheet
+          role="radio"
+          title={t('classroomEditor.addFromLibrary')}
+          subtitle={t('classroomEditor.addFromLibraryHint')}
+          selectedIds={videoIds}
+          onToggle={addVideo}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

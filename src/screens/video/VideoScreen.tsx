@@ -1,0 +1,87 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { parseApiError } from '@/api/ApiError';
+import { ClassroomBanner } from '@/components/media/ClassroomBanner';
+import { isPlayable, UnplayableVideo } from '@/components/player/UnplayableVideo';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { CardSkeleton, QueryView, ScrollContent } from '@/components/ui';
+import { UpsellCard } from '@/components/UpsellCard';
+import type { ScreenProps } from '@/navigation/types';
+import { useClassroom } from '@/queries/classrooms';
+import { useVideo } from '@/queries/videos';
+
+import { StudyView } from './StudyView';
+import { VideoFooter, VideoHeading } from './VideoDetails';
+import { VideoMenu } from './VideoMenu';
+
+function EndedAccess({ coachId }: { coachId: string }): ReactNode {
+  const classroomQuery = useClassroom(coachId);
+  const { refetch } = classroomQuery;
+
+  // The cached classroom may still be from before access ended.
+  useEffect(() => void refetch(), [refetch]);
+
+  return (
+    <ScrollContent>
+      <QueryView query={classroomQuery} skeleton={<CardSkeleton heights={[140, 220]} />}>
+        {(classroom) => (
+          <>
+            <ClassroomBanner classroom={classroom} />
+            <UpsellCard classroom={classroom} />
+          </>
+        )}
+      </QueryView>
+    </ScrollContent>
+  );
+}
+
+export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
+  const { t } = useTranslation();
+  const { videoId, coachId, startSec, shouldAutoplay = false } = route.params;
+  const videoQuery = useVideo(videoId);
+  const knownCoachId = coachId ?? videoQuery.data?.coachId;
+  const fallbackHeader = <StackHeader title={t('video.title')} />;
+
+  if (knownCoachId && parseApiError(videoQuery.error).code === 'subscription_required') {
+    return (
+      <Screen header={fallbackHeader}>
+        <EndedAccess coachId={knownCoachId} />
+      </Screen>
+    );
+  }
+  return (
+    <QueryScreen query={videoQuery} fallbackHeader={fallbackHeader}>
+      {(video) => (
+        <Screen
+          header={
+            <StackHeader
+              title={t(`video.kinds.${video.kind}`)}
+              action={<VideoMenu video={video} />}
+            />
+          }
+        >
+          {isPlayable(video) ? (
+            <StudyView
+              key={`${video.id} ${video.media?.id ?? video.linkUrl}`}
+              video={video}
+              startSec={startSec}
+              shouldAutoplay={shouldAutoplay}
+              onStreamRefused={videoQuery.refetch}
+            />
+          ) : (
+            <>
+              <UnplayableVideo video={video} />
+              <ScrollContent>
+                <VideoHeading video={video} />
+                <VideoFooter video={video} />
+              </ScrollContent>
+            </>
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
