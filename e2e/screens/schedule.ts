@@ -32,6 +32,12 @@ export const screens: CatalogScreen[] = [
     needsSeedData: true,
     steps: [openTraining, openNextWeek, tapName(/Fundamentals/)],
   },
+  {
+    name: 'DayClasses',
+    account: 'student',
+    needsSeedData: true,
+    steps: [tapKey('notifications.title'), tapName(/Fundamentals (is cancelled|est annulé)/)],
+  },
   { name: 'Schedule', account: 'coach', steps: [openSchedule] },
   {
     name: 'Schedule-edit',
@@ -48,7 +54,7 @@ export const screens: CatalogScreen[] = [
     name: 'WeeklyClasses',
     account: 'coach',
     needsSeedData: true,
-    steps: [openSchedule, openWeeklyClasses],
+    steps: [tapKey('series.review')],
   },
   {
     name: 'WeeklyClasses-end',

@@ -10,7 +10,7 @@ from sqlalchemy.orm import selectinload
 from dev.seed.gyms import SeedGym
 from underhook.features.children.access import select_gym_children
 from underhook.features.children.models import Child
-from underhook.features.schedule.classes import update_class
+from underhook.features.schedule.classes import delete_class, update_class
 from underhook.features.schedule.models import (
     Attendance,
     AttendanceStatus,
@@ -144,15 +144,17 @@ async def link_logs(session: AsyncSession, classes: list[ClassSession]) -> None:
         link_class(log, class_by_date[log.date])
 
 
-async def move_next_fundamentals(
+async def change_booked_classes(
     session: AsyncSession, seed: SeedGym, classes: list[ClassSession]
 ) -> None:
-    candidates = [
-        item for item in classes if item.name == "Fundamentals" and item.date > seed.today
-    ]
-    next_class = min(candidates, key=lambda item: item.date)
-    changes = UpdateClassRequest(start_time=time(18, 30))
-    await update_class(session, seed.build_member(seed.coach), next_class, changes)
+    """Move one of the test student's coming classes and cancel another."""
+    coach = seed.build_member(seed.coach)
+    moved_class, _, cancelled_class, *_ = sorted(
+        (item for item in classes if item.name == "Fundamentals" and item.date > seed.today),
+        key=lambda item: item.date,
+    )
+    await update_class(session, coach, moved_class, UpdateClassRequest(start_time=time(18, 30)))
+    await delete_class(session, coach, cancelled_class)
 
 
 async def seed_schedule(session: AsyncSession, seed: SeedGym) -> None:
@@ -177,4 +179,4 @@ async def seed_schedule(session: AsyncSession, seed: SeedGym) -> None:
         if class_session.date < seed.today:
             add_attendance(session, class_session, attendees, random)
     await link_logs(session, classes)
-    await move_next_fundamentals(session, seed, classes)
+    await change_booked_classes(session, seed, classes)

@@ -108,6 +108,14 @@ async def test_removed_booking_goes_to_the_waitlist(coach, second_student, full_
     assert list_marks((await get_roster(coach, full_class))["booked"]) == [("Sam Lee", None)]
 
 
+async def test_removed_absentee_does_not_become_a_walk_in(coach, student, full_class):
+    await mark_attendance(coach, full_class, [student.id], "absent")
+
+    await remove_only_booking(coach, full_class)
+
+    assert (await get_roster(coach, full_class))["walkIns"] == []
+
+
 async def test_removed_member_is_notified(coach, student, full_class):
     await remove_only_booking(coach, full_class)
 

@@ -57,7 +57,7 @@ export const series = {
   extended: '8 semaines ajoutées',
   extendOne: 'Prolonger de 8 semaines',
   ranOutOn: 'Échu le {{date}}',
-  review: 'Voir',
+  review: 'Vérifier',
   runningOut_one:
     '{{count}} cours hebdomadaire arrive à échéance. Prolongez-le pour garder les réservations ouvertes.',
   runningOut_other:

@@ -92,16 +92,24 @@ export function EditClassSheet({ initialClass, onClose }: EditClassSheetProps): 
         weekday,
         time: formatter.formatTime(seriesStartTime),
       })}
+      footer={
+        <>
+          {!isCapacityRefused && <ErrorNotice error={updateClass.error} />}
+          <Button
+            label={t('schedule.saveDay')}
+            isBusy={updateClass.isPending}
+            onPress={submitForm}
+          />
+          <Button
+            variant="dangerText"
+            label={t('schedule.deleteClass')}
+            onPress={() => setConfirmation('delete')}
+          />
+        </>
+      }
       onClose={isDirty ? () => setConfirmation('discard') : onClose}
     >
       <EditClassFields classSession={classSession} control={control} />
-      {!isCapacityRefused && <ErrorNotice error={updateClass.error} />}
-      <Button label={t('schedule.saveDay')} isBusy={updateClass.isPending} onPress={submitForm} />
-      <Button
-        variant="dangerText"
-        label={t('schedule.deleteClass')}
-        onPress={() => setConfirmation('delete')}
-      />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_utc_now
@@ -18,6 +18,8 @@ from underhook.features.notifications.contents import (
 )
 from underhook.features.notifications.service import notify_users
 from underhook.features.schedule.models import (
+    Attendance,
+    AttendanceStatus,
     Attendee,
     ClassSession,
     Reservation,
@@ -81,6 +83,19 @@ async def reserve_spot(
         )
 
 
+async def mark_cancelled(session: AsyncSession, reservation: Reservation) -> None:
+    """Cancel `reservation`. Its attendee is no longer expected, so an absence is removed too."""
+    reservation.status = ReservationStatus.CANCELLED
+    await session.execute(
+        delete(Attendance).filter_by(
+            class_id=reservation.class_id,
+            user_id=reservation.user_id,
+            child_id=reservation.child_id,
+            status=AttendanceStatus.ABSENT,
+        )
+    )
+
+
 async def cancel_reservation(
     session: AsyncSession, class_session: ClassSession, attendee: Attendee, time_zone: str
 ) -> None:
@@ -89,7 +104,7 @@ async def cancel_reservation(
     reservation = find_reservation(reservations, attendee)
     if reservation:
         require_not_begun(class_session, time_zone)
-        reservation.status = ReservationStatus.CANCELLED
+        await mark_cancelled(session, reservation)
         await promote_waitlist(session, class_session)
 
 
@@ -102,7 +117,7 @@ async def remove_reservation(
         raise NotFoundError("Reservation", reservation_id)
     if reservation.status == ReservationStatus.CANCELLED:
         return
-    reservation.status = ReservationStatus.CANCELLED
+    await mark_cancelled(session, reservation)
     if not has_begun(class_session, coach.time_zone):
         content = BookingRemovedContent(
             class_session=NotifiedClass.model_validate(class_session),
@@ -161,6 +176,6 @@ async def release_future_spots(
     class_ids = [class_session.id for class_session in classes]
     statement = select(Reservation).where(is_released, Reservation.class_id.in_(class_ids))
     for reservation in await session.scalars(statement):
-        reservation.status = ReservationStatus.CANCELLED
+        await mark_cancelled(session, reservation)
     for class_session in classes:
         await promote_waitlist(session, class_session)
