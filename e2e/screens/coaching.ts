@@ -14,6 +14,7 @@ export const screens: CatalogScreen[] = [
   { name: 'StudentDetail', ...seededCoach, steps: openStudent },
   { name: 'StudentDetail-focus', ...seededCoach, steps: [...openStudent, tapKey('focus.assign')] },
   { name: 'StudentLogs', ...seededCoach, steps: [...openStudent, tapKey('roster.trainingLog')] },
+  { name: 'Attendance', ...seededCoach, steps: [...openStudent, tapKey('attendance.title')] },
   { name: 'CheckIn', account: 'student', steps: [tapKey('checkIns.title')] },
   { name: 'CheckInInbox', account: 'coach', steps: [openInbox] },
   { name: 'CheckInInbox-reply', ...seededCoach, steps: [openInbox, tapKey('checkIns.reply')] },

@@ -120,3 +120,29 @@ test('a replaced invite code shows the new code', async ({ app }) => {
 
   await expect(app.getText(/^[A-Z0-9]{8}$/)).not.toHaveText(coach.inviteCode);
 });
+
+test('a removed member is asked to join a gym', async ({ app, secondApp }) => {
+  await secondApp.launch(student);
+  await openRoster(app);
+  await app.tapControl(/^Alex Martin/);
+
+  await app.tapControl('Remove from gym');
+  await app.tapInSheet('Remove from gym');
+
+  await expect(app.getText('Add your first student')).toBeVisible();
+  await expect(secondApp.getField('Your name')).toHaveValue('Alex Martin');
+});
+
+test('a coach starts a group chat from a cohort', async ({ app }) => {
+  await callApi(coach, 'PUT', `/cohorts/${randomUUID()}`, {
+    name: 'Beginners',
+    memberIds: [student.userId],
+  });
+  await openRoster(app);
+  await app.tapControl('Beginners', 'radio');
+
+  await app.tapControl('Message');
+  await app.tapControl('Create group');
+
+  await expect(app.getField('Message')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 from underhook.core import health
+from underhook.features.account_data import router as account_data
 from underhook.features.accounts import router as accounts
 from underhook.features.blocks import router as blocks
 from underhook.features.chat import router as chat
@@ -28,6 +29,7 @@ PUBLIC_ROUTERS = [
 ]
 
 AUTHENTICATED_ROUTERS = [
+    account_data.router,
     accounts.router,
     children.router,
     classroom.router,

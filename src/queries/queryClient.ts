@@ -1,6 +1,6 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isTransientError } from '@/api/ApiError';
+import { isTransientError, parseApiError } from '@/api/ApiError';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -21,7 +21,7 @@ export async function invalidateTags(queryClient: QueryClient, tags: string[] = 
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -32,6 +32,14 @@ export function createQueryClient(): QueryClient {
       // The default mode pauses an offline mutation and runs it later, unannounced.
       mutations: { networkMode: 'always' },
     },
+    queryCache: new QueryCache({
+      // The user was removed or the gym closed. The refetched account leads to onboarding.
+      onError: (error) => {
+        if (parseApiError(error).code === 'gym_required') {
+          void invalidateTags(queryClient, ['me']);
+        }
+      },
+    }),
     mutationCache: new MutationCache({
       // Awaited, so that a button stays busy until the screen shows the change.
       onSuccess: (_data, _variables, _result, _mutation, { client, meta }) =>
@@ -44,4 +52,5 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
+  return queryClient;
 }

@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -16,6 +17,7 @@ import {
   getStudentOptions,
   listStudentLogsInfiniteOptions,
   listStudentsInfiniteOptions,
+  removeMemberMutation,
   setStudentRankMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 
@@ -49,4 +51,16 @@ export function useStudentLogs(id: string): PagedQuery<TrainingLogResponse> {
 
 export function useSetStudentRank(): ApiMutation<typeof setStudentRankMutation> {
   return useMutation({ ...setStudentRankMutation(), meta: { invalidates: ['dashboard', 'gyms'] } });
+}
+
+export function useRemoveMember(onSuccess: () => void): ApiMutation<typeof removeMemberMutation> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...removeMemberMutation(),
+    // Leaves the member's screen first, since its query now answers 404.
+    onSuccess: () => {
+      onSuccess();
+      void queryClient.invalidateQueries();
+    },
+  });
 }

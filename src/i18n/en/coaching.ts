@@ -11,7 +11,22 @@ export const dashboard = {
   unanswered_other: '{{count}} check-ins to answer',
 };
 
+export const attendance = {
+  emptyMessage: 'Classes appear here once the coach marks who was there.',
+  emptyTitle: 'No attendance yet',
+  statuses: { present: 'Present', absent: 'Absent' },
+  title: 'Attendance',
+};
+
 export const roster = {
+  endedNotification: 'You’re no longer a member of {{gymName}}',
+  endedNotificationBody: 'Your log, XP and streaks are kept.',
+  message: 'Message',
+  remove: 'Remove from gym',
+  removed: '{{name}} was removed',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'Their bookings are cancelled and they leave the gym’s chats. They keep their own log and XP. Replace your invite code if they shouldn’t rejoin.',
   all: 'Everyone',
   clearSelection: 'Clear selection',
   daysAgo_one: '{{count}} day ago',

@@ -11,7 +11,22 @@ export const dashboard = {
   unanswered_other: '{{count}} suivis sans réponse',
 };
 
+export const attendance = {
+  emptyMessage: 'Les cours s’affichent ici une fois les présences prises par le coach.',
+  emptyTitle: 'Aucune présence',
+  statuses: { present: 'Présence', absent: 'Absence' },
+  title: 'Présences',
+};
+
 export const roster = {
+  endedNotification: 'Vous n’êtes plus membre de {{gymName}}',
+  endedNotificationBody: 'Votre journal, vos XP et vos séries sont conservés.',
+  message: 'Écrire',
+  remove: 'Retirer du club',
+  removed: '{{name}} ne fait plus partie du club',
+  removeTitle: 'Retirer {{name}}?',
+  removeMessage:
+    'Ses réservations sont annulées et cette personne quitte les conversations du club. Elle garde son journal et ses XP. Remplacez le code d’invitation pour éviter son retour.',
   all: 'Tout le monde',
   clearSelection: 'Annuler la sélection',
   daysAgo_one: 'Il y a {{count}} jour',

@@ -1,5 +1,6 @@
 import type { CohortResponse } from '@/api/generated';
 import { formOptions, Stack } from '@/navigation/Stack';
+import { AttendanceScreen } from '@/screens/attendance/AttendanceScreen';
 import { CheckInInboxScreen } from '@/screens/checkIns/CheckInInboxScreen';
 import { CheckInScreen } from '@/screens/checkIns/CheckInScreen';
 import { LeaderboardScreen } from '@/screens/leaderboard/LeaderboardScreen';
@@ -10,6 +11,7 @@ import { SummariesScreen } from '@/screens/summaries/SummariesScreen';
 import { SummaryDetailScreen } from '@/screens/summaries/SummaryDetailScreen';
 
 export type CoachingParams = {
+  Attendance: { attendeeId: string };
   CheckIn: undefined;
   CheckInInbox: { studentId: string } | undefined;
   /** Edits `cohort`, or creates one that starts with `selectedIds`. */
@@ -23,6 +25,7 @@ export type CoachingParams = {
 
 export const coachingRoutes = (
   <>
+    <Stack.Screen name="Attendance" getComponent={() => AttendanceScreen} />
     <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
     <Stack.Screen name="CheckInInbox" getComponent={() => CheckInInboxScreen} />
     <Stack.Screen

@@ -1,6 +1,7 @@
 import type {
   CheckInReceivedContent,
   FocusAssignedContent,
+  MembershipEndedContent,
   RankChangedContent,
 } from '@/api/generated';
 import { getFocusLabel } from '@/i18n/focusLabel';
@@ -53,5 +54,18 @@ export function presentCheckInReplied({ t, navigation, actor }: PresenterContext
     color: 'success',
     title: t('checkIns.repliedNotification', { name: actor?.displayName }),
     openSubject: () => navigation.navigate('CheckIn'),
+  };
+}
+
+export function presentMembershipEnded(
+  { gymName }: MembershipEndedContent,
+  { t, navigation }: PresenterContext,
+): Presentation {
+  return {
+    icon: 'exit',
+    color: 'warning',
+    title: t('roster.endedNotification', { gymName }),
+    body: t('roster.endedNotificationBody'),
+    openSubject: () => navigation.navigate('History'),
   };
 }

@@ -13,6 +13,7 @@ import {
   presentCheckInReceived,
   presentCheckInReplied,
   presentFocusAssigned,
+  presentMembershipEnded,
   presentRankChanged,
 } from './presentCoaching';
 
@@ -52,6 +53,8 @@ export function presentNotification(
       return presentFocusAssigned(content, context);
     case 'rank_changed':
       return presentRankChanged(content, context);
+    case 'membership_ended':
+      return presentMembershipEnded(content, context);
     case 'member_joined':
       return presentMemberJoined(context);
   }

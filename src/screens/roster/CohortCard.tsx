@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CohortResponse } from '@/api/generated';
-import { Button, Card, IconButton, IconTile, Row, RowContent } from '@/components/ui';
+import { Button, Card, ErrorNotice, IconButton, IconTile, Row, RowContent } from '@/components/ui';
+import { useLoadCohortMembers } from '@/queries/cohorts';
 
 interface CohortCardProps {
   cohort: CohortResponse;
@@ -13,6 +14,7 @@ interface CohortCardProps {
 export function CohortCard({ cohort, onSelectAll }: CohortCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const loadMembers = useLoadCohortMembers();
   const count = cohort.memberIds.length;
   return (
     <Card highlighted gap="sm">
@@ -36,8 +38,22 @@ export function CohortCard({ cohort, onSelectAll }: CohortCardProps): ReactNode 
             label={t('cohorts.selectAll')}
             onPress={onSelectAll}
           />
+          <Button
+            size="small"
+            variant="secondary"
+            icon="chatbubbles-outline"
+            label={t('roster.message')}
+            isBusy={loadMembers.isPending}
+            onPress={() =>
+              loadMembers.mutate(cohort.id, {
+                onSuccess: (members) =>
+                  navigation.navigate('NewChat', { members, name: cohort.name }),
+              })
+            }
+          />
         </Row>
       )}
+      <ErrorNotice error={loadMembers.error} />
     </Card>
   );
 }

@@ -9,18 +9,41 @@ import { SkillsCard } from '@/components/SkillsCard';
 import { StackHeader } from '@/components/StackHeader';
 import {
   CardSkeleton,
+  IconButton,
   ListCard,
   ListRow,
   QueryView,
   ScrollContent,
   SectionHeader,
 } from '@/components/ui';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getFocusLabel } from '@/i18n/focusLabel';
 import type { ScreenProps } from '@/navigation/types';
+import { useOpenDirectConversation } from '@/queries/conversations';
 import { useStudent } from '@/queries/students';
+import { showToast } from '@/stores/toast';
 
+import { RemoveMemberButton } from './RemoveMemberButton';
 import { StudentIdentityCard } from './StudentIdentityCard';
+
+function MessageButton({ studentId }: { studentId: string }): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const openConversation = useOpenDirectConversation();
+  return (
+    <IconButton
+      icon="chatbubble-outline"
+      label={t('roster.message')}
+      disabled={openConversation.isPending}
+      onPress={() =>
+        openConversation.mutate(studentId, {
+          onError: (error) => showToast(getErrorMessage(error), 'danger'),
+        })
+      }
+    />
+  );
+}
 
 function RecordLinks({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +54,11 @@ function RecordLinks({ studentId }: { studentId: string }): ReactNode {
         icon="journal-outline"
         title={t('roster.trainingLog')}
         onPress={() => navigation.navigate('StudentLogs', { studentId })}
+      />
+      <ListRow
+        icon="checkmark-done-outline"
+        title={t('attendance.title')}
+        onPress={() => navigation.navigate('Attendance', { attendeeId: studentId })}
       />
       <ListRow
         icon="pulse-outline"
@@ -70,7 +98,14 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
   const { t } = useTranslation();
   const studentQuery = useStudent(studentId);
   return (
-    <Screen header={<StackHeader title={t('roster.member')} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('roster.member')}
+          action={studentQuery.data && <MessageButton studentId={studentId} />}
+        />
+      }
+    >
       <ScrollContent>
         <QueryView query={studentQuery} skeleton={<CardSkeleton heights={[320, 120, 180]} />}>
           {(detail) => (
@@ -81,6 +116,7 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
               <ProgressSummaryCard progress={detail.progress} weeklyGoal={detail.weeklyGoal} />
               {detail.skills.length > 0 && <SkillsCard skills={detail.skills} />}
               <FocusHistory assignments={detail.focusHistory} />
+              <RemoveMemberButton member={detail.student} />
             </>
           )}
         </QueryView>

@@ -89,3 +89,8 @@ async def arrange_get_summary(scenario):
 async def arrange_list_participants(scenario):
     summary_id = await create_summary(scenario)
     return lambda client: client.get(f"/summaries/{summary_id}/participants")
+
+
+@register_case("remove_member", **COACH_ONLY)
+async def arrange_remove_member(scenario):
+    return lambda client: client.delete(f"/members/{scenario.student.id}")

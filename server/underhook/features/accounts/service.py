@@ -76,6 +76,11 @@ def set_membership(user: User, gym_id: UUID, role: Role) -> None:
     user.active_view = DEFAULT_VIEW_BY_ROLE[role]
 
 
+def clear_membership(user: User) -> None:
+    user.gym_id = None
+    user.joined_gym_at = None
+
+
 def set_streak(user: User, streak_days: int, last_training_date: date | None) -> None:
     user.streak_days = streak_days
     user.last_training_date = last_training_date

@@ -15,6 +15,11 @@ class MemberJoinedContent(ApiModel):
     kind: Literal["member_joined"] = "member_joined"
 
 
+class MembershipEndedContent(ApiModel):
+    kind: Literal["membership_ended"] = "membership_ended"
+    gym_name: str
+
+
 class NotifiedClass(ApiModel):
     """A class as it was when the notification was created."""
 
@@ -97,6 +102,7 @@ NotificationContent = (
     | ClassCancelledContent
     | ClassChangedContent
     | MemberJoinedContent
+    | MembershipEndedContent
     | SeriesEndedContent
     | WaitlistPromotedContent
     | FocusAssignedContent
