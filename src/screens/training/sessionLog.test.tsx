@@ -6,8 +6,6 @@ import { ApiRefusal, respondTo } from '@/testing/fakeApi';
 import { buildLog } from '@/testing/fixtures';
 import { advanceTime, pressControl, renderApp, typeText } from '@/testing/renderApp';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
-
 let upload;
 
 beforeEach(async () => {
