@@ -10,13 +10,16 @@ from underhook.features.classroom import router as classroom
 from underhook.features.cohorts import router as cohorts
 from underhook.features.dashboard import router as dashboard
 from underhook.features.focus import router as focus
+from underhook.features.games import router as games
 from underhook.features.gyms import router as gyms
 from underhook.features.leaderboard import router as leaderboard
 from underhook.features.library import router as library
 from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
 from underhook.features.notifications import router as notifications
+from underhook.features.planning import router as planning
 from underhook.features.progress import router as progress
+from underhook.features.schedule import games_router as class_games
 from underhook.features.schedule import router as schedule
 from underhook.features.subscriptions import router as subscriptions
 from underhook.features.summaries import router as summaries
@@ -49,6 +52,9 @@ AUTHENTICATED_ROUTERS = [
     notifications.router,
     progress.router,
     schedule.router,
+    class_games.router,
+    games.router,
+    planning.router,
     subscriptions.router,
     training.router,
 ]

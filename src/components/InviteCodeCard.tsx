@@ -1,13 +1,7 @@
-import * as Clipboard from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/services/ServicesContext';
-import { showToast } from '@/stores/toast';
-import { spacing } from '@/theme';
-
-import { Button, Card, Column, Row, Text } from './ui';
+import { ShareableCodeCard } from './ShareableCodeCard';
 
 interface InviteCodeCardProps {
   gymName: string;
@@ -16,47 +10,13 @@ interface InviteCodeCardProps {
 
 export function InviteCodeCard({ gymName, inviteCode }: InviteCodeCardProps): ReactNode {
   const { t } = useTranslation();
-  const { shareText } = useServices();
-
-  async function copyCode(): Promise<void> {
-    await Clipboard.setStringAsync(inviteCode);
-    showToast(t('gym.codeCopied'));
-  }
-
   return (
-    <Card highlighted gap="sm">
-      <Text variant="label" color="muted" align="center">
-        {t('gym.inviteCode')}
-      </Text>
-      <Text selectable variant="title" align="center" style={styles.code}>
-        {inviteCode}
-      </Text>
-      <Text variant="secondary" color="muted" align="center">
-        {t('gym.inviteHint')}
-      </Text>
-      <Row>
-        <Column flex>
-          <Button
-            size="small"
-            variant="secondary"
-            icon="copy-outline"
-            label={t('common.copy')}
-            onPress={copyCode}
-          />
-        </Column>
-        <Column flex>
-          <Button
-            size="small"
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={() => shareText(t('gym.inviteMessage', { gymName, inviteCode }))}
-          />
-        </Column>
-      </Row>
-    </Card>
+    <ShareableCodeCard
+      label={t('gym.inviteCode')}
+      code={inviteCode}
+      hint={t('gym.inviteHint')}
+      copiedMessage={t('gym.codeCopied')}
+      shareMessage={t('gym.inviteMessage', { gymName, inviteCode })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  code: { letterSpacing: spacing.xs },
-});

@@ -7,6 +7,7 @@ import { accountRoutes } from './routes/account';
 import { chatRoutes } from './routes/chat';
 import { classroomRoutes } from './routes/classroom';
 import { coachingRoutes } from './routes/coaching';
+import { libraryRoutes } from './routes/library';
 import { scheduleRoutes } from './routes/schedule';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
@@ -30,6 +31,7 @@ export function MemberNavigator(): ReactNode {
       {accountRoutes}
       {chatRoutes}
       {classroomRoutes}
+      {libraryRoutes}
       {scheduleRoutes}
       {coachingRoutes}
       {trainingRoutes}

@@ -8,6 +8,7 @@ import type { AuthParams } from './routes/auth';
 import type { ChatParams } from './routes/chat';
 import type { ClassroomParams } from './routes/classroom';
 import type { CoachingParams } from './routes/coaching';
+import type { LibraryParams } from './routes/library';
 import type { OnboardingParams } from './routes/onboarding';
 import type { ScheduleParams } from './routes/schedule';
 import type { TrainingParams } from './routes/training';
@@ -31,6 +32,7 @@ export type RootParamList = {
   ChatParams &
   CoachingParams &
   ClassroomParams &
+  LibraryParams &
   OnboardingParams &
   ScheduleParams &
   TrainingParams;

@@ -19,7 +19,9 @@ async function requestChange(
     await deleteTrainingLog({ path, signal });
     return null;
   }
-  return (await saveTrainingLog({ path, body: change.log, signal })).data;
+  const { games, ...fields } = change.log;
+  const body = { ...fields, gameIds: games.map((game) => game.id) };
+  return (await saveTrainingLog({ path, body, signal })).data;
 }
 
 export async function sendLogChange(

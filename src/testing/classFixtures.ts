@@ -28,6 +28,7 @@ export function buildClass({
     bookedCount: 1,
     waitlistCount: 0,
     isPicked: false,
+    games: [],
     reservations: [],
     presentAttendeeIds: [],
     ...fields,

@@ -35,6 +35,7 @@ export function buildLog(fields: Partial<TrainingLogResponse> = {}): TrainingLog
     wentWell: [],
     struggledWith: [],
     rolls: [],
+    games: [],
     createdAt: '2027-01-13T22:00:00Z',
     editedAt: '2027-01-13T22:00:00Z',
     ...fields,

@@ -2,6 +2,7 @@ from dev.seed.chat import seed_conversations
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
 from dev.seed.coaching import seed_coaching
+from dev.seed.games import seed_games
 from dev.seed.gyms import seed_gyms
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
@@ -18,5 +19,6 @@ async def seed_database(context: AppContext) -> None:
         await seed_training_logs(session, seed)
         await seed_children(session, seed)
         await seed_schedule(session, seed)
+        await seed_games(session, seed)
         await seed_conversations(session, seed)
         await seed_coaching(session, seed)

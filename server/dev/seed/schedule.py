@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
 
 from dev.seed.gyms import SeedGym
 from underhook.features.children.access import select_gym_children
@@ -25,6 +24,7 @@ from underhook.features.schedule.models import (
 from underhook.features.schedule.rules import has_begun, list_series_dates
 from underhook.features.schedule.schemas import UpdateClassRequest
 from underhook.features.schedule.series import build_class
+from underhook.features.training.access import LOG_LOAD_OPTIONS
 from underhook.features.training.models import TrainingLog
 from underhook.features.training.service import link_class
 
@@ -138,7 +138,7 @@ async def link_logs(session: AsyncSession, classes: list[ClassSession]) -> None:
     logs = await session.scalars(
         select(TrainingLog)
         .where(TrainingLog.date.in_(list(class_by_date)))
-        .options(selectinload(TrainingLog.rolls))
+        .options(*LOG_LOAD_OPTIONS)
     )
     for log in logs:
         link_class(log, class_by_date[log.date])

@@ -25,8 +25,12 @@ export const errors: Record<ApiErrorCode, string> = {
   media_too_large:
     'This file is too large. The limit is 20 MB for a picture, 500 MB for a video, and 8 GB for a coach’s video.',
   network_error: 'Can’t reach Underhook right now. Try again.',
+  no_alternative_game: 'No other game fits this focus, so this one stays.',
   not_found: 'This is no longer available.',
+  partner_code_invalid: 'No coach uses this code. Ask them for their current one.',
+  partner_code_own: 'This is your own code. Enter the other coach’s code.',
   payload_too_large: 'This is too large to send.',
+  plan_outdated: 'Some games changed since you made this plan. Nothing was saved.',
   purchase_in_use: 'This purchase is already linked to another account.',
   purchase_invalid: 'The store couldn’t confirm this purchase.',
   rate_limited: 'Too many attempts. Try again later.',

@@ -5,6 +5,8 @@ export * from './chat';
 export * from './coaching';
 export * from './common';
 export * from './errors';
+export * from './games';
+export * from './planning';
 export * from './media';
 export * from './schedule';
 export * from './training';

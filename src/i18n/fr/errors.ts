@@ -25,8 +25,12 @@ export const errors = {
   media_too_large:
     'Ce fichier est trop volumineux. La limite est de 20 Mo par image, 500 Mo par vidéo et 8 Go par vidéo de coach.',
   network_error: 'Impossible de joindre Underhook pour le moment. Réessayez.',
+  no_alternative_game: 'Aucun autre jeu ne correspond à ce thème. Celui-ci reste en place.',
   not_found: 'Ce contenu n’est plus disponible.',
+  partner_code_invalid: 'Aucun coach n’utilise ce code. Demandez-lui son code actuel.',
+  partner_code_own: 'C’est votre propre code. Entrez celui de l’autre coach.',
   payload_too_large: 'Ce contenu est trop volumineux.',
+  plan_outdated: 'Des jeux ont changé depuis la création de ce plan. Rien n’a été enregistré.',
   purchase_in_use: 'Cet achat est déjà lié à un autre compte.',
   purchase_invalid: 'La boutique n’a pas pu confirmer cet achat.',
   rate_limited: 'Trop de tentatives. Réessayez plus tard.',

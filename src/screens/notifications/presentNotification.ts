@@ -16,6 +16,7 @@ import {
   presentMembershipEnded,
   presentRankChanged,
 } from './presentCoaching';
+import { presentPartnerLinked } from './presentPartnerLinked';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
@@ -41,6 +42,8 @@ export function presentNotification(
       return presentSeriesEnded(content, context);
     case 'waitlist_promoted':
       return presentWaitlistPromoted(content, context);
+    case 'partner_linked':
+      return presentPartnerLinked(context);
     case 'access_granted':
       return presentAccessGranted(context);
     case 'access_requested':

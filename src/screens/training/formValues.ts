@@ -23,9 +23,21 @@ export function toLogContent(values: SessionFormValues): LogContent {
 }
 
 export function toFormValues(content: LogContent): SessionFormValues {
-  const { date, classId, durationMin, attire, rolls, wentWell, struggledWith, notes } = content;
+  const { date, classId, durationMin, attire, rolls, games, wentWell, struggledWith, notes } =
+    content;
   const className = classId ? content.className : null;
-  return { date, classId, className, durationMin, attire, rolls, wentWell, struggledWith, notes };
+  return {
+    date,
+    classId,
+    className,
+    durationMin,
+    attire,
+    rolls,
+    games,
+    wentWell,
+    struggledWith,
+    notes,
+  };
 }
 
 export function createBlankValues(lastLog: TrainingLog | undefined): SessionFormValues {
@@ -36,6 +48,7 @@ export function createBlankValues(lastLog: TrainingLog | undefined): SessionForm
     durationMin: lastLog?.durationMin ?? 60,
     attire: lastLog?.attire ?? 'gi',
     rolls: [],
+    games: [],
     wentWell: [],
     struggledWith: [],
     notes: '',
@@ -44,9 +57,15 @@ export function createBlankValues(lastLog: TrainingLog | undefined): SessionForm
 
 /** Returns the values that a log takes from its class. */
 export function toClassValues(classSession: ClassResponse): Partial<SessionFormValues> {
-  const { id, name, date, durationMin } = classSession;
+  const { id, name, date, durationMin, games } = classSession;
   // The gym's date can be ahead of the phone's, and a log cannot be dated in the future.
-  return { classId: id, className: name, durationMin, date: date <= getToday() ? date : null };
+  return {
+    classId: id,
+    className: name,
+    durationMin,
+    games,
+    date: date <= getToday() ? date : null,
+  };
 }
 
 /** Links the log to `classSession` and takes its duration, or removes the link for null. */

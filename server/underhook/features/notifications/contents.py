@@ -20,6 +20,10 @@ class MembershipEndedContent(ApiModel):
     gym_name: str
 
 
+class PartnerLinkedContent(ApiModel):
+    kind: Literal["partner_linked"] = "partner_linked"
+
+
 class NotifiedClass(ApiModel):
     """A class as it was when the notification was created."""
 
@@ -103,6 +107,7 @@ NotificationContent = (
     | ClassChangedContent
     | MemberJoinedContent
     | MembershipEndedContent
+    | PartnerLinkedContent
     | SeriesEndedContent
     | WaitlistPromotedContent
     | FocusAssignedContent

@@ -26,15 +26,34 @@ async def find_gym_class(
     return (await session.scalars(statement)).one_or_none()
 
 
+async def load_class(session: AsyncSession, member: Member, class_id: UUID) -> ClassSession:
+    class_session = await session.get(ClassSession, class_id)
+    if class_session is None or class_session.gym_id != member.gym_id:
+        raise NotFoundError("Class", class_id)
+    return class_session
+
+
+async def lock_classes(
+    session: AsyncSession, member: Member, class_ids: Collection[UUID]
+) -> list[ClassSession]:
+    """Load `class_ids`, or raise 404 if any of them is outside the member's gym."""
+    classes = list(
+        await session.scalars(
+            select(ClassSession)
+            .where(ClassSession.id.in_(class_ids), ClassSession.gym_id == member.gym_id)
+            .order_by(ClassSession.id)
+            .with_for_update(key_share=True)
+        )
+    )
+    missing_ids = set(class_ids) - {class_session.id for class_session in classes}
+    if missing_ids:
+        raise NotFoundError("Class", min(missing_ids))
+    return classes
+
+
 async def lock_class(session: AsyncSession, member: Member, class_id: UUID) -> ClassSession:
     """Load a class of the member's gym. Every write to it or to its attendees takes this lock."""
-    class_session = await session.scalar(
-        select(ClassSession)
-        .where(ClassSession.id == class_id, ClassSession.gym_id == member.gym_id)
-        .with_for_update(key_share=True)
-    )
-    if class_session is None:
-        raise NotFoundError("Class", class_id)
+    [class_session] = await lock_classes(session, member, [class_id])
     return class_session
 
 

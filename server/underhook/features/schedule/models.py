@@ -17,6 +17,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from underhook.core.models import Base, CreatedAt, UuidPrimaryKey
 
 DEFAULT_GAMES_TARGET = 4
+MAX_CLASS_GAME_COUNT = 20
 
 
 class ClassType(StrEnum):
@@ -81,6 +82,18 @@ class ClassSession(ClassColumns, Base):
     series_id: Mapped[UUID] = mapped_column(ForeignKey("class_series.id", ondelete="CASCADE"))
     date: Mapped[dt.date]
     games_target: Mapped[int] = mapped_column(default=DEFAULT_GAMES_TARGET)
+
+
+class ClassGame(Base):
+    __tablename__ = "class_games"
+
+    class_id: Mapped[UUID] = mapped_column(
+        ForeignKey("class_sessions.id", ondelete="CASCADE"), primary_key=True
+    )
+    game_id: Mapped[UUID] = mapped_column(
+        ForeignKey("games.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    sort_index: Mapped[int]
 
 
 class ClassPick(Base):

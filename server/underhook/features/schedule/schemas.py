@@ -13,7 +13,13 @@ from underhook.core.schemas import (
     remove_duplicates,
 )
 from underhook.features.children.models import ChildBelt
-from underhook.features.schedule.models import AttendanceStatus, ClassType, ReservationStatus
+from underhook.features.games.schemas import GameSummary
+from underhook.features.schedule.models import (
+    MAX_CLASS_GAME_COUNT,
+    AttendanceStatus,
+    ClassType,
+    ReservationStatus,
+)
 
 ClassName = Annotated[SingleLineText, Field(min_length=1, max_length=60)]
 ClassDuration = Annotated[int, Field(ge=5, le=600)]
@@ -87,12 +93,21 @@ class ClassResponse(ClassSummaryResponse):
     booked_count: int
     waitlist_count: int
     is_picked: bool
+    games: list[GameSummary]
     reservations: list[ReservationResponse] = Field(
         description="Active reservations of the caller and of the caller's children"
     )
     present_attendee_ids: list[UUID] = Field(
         description="Those of the caller and the caller's children who were marked present"
     )
+
+
+class AddGameToClassesRequest(ApiModel):
+    class_ids: list[UUID] = Field(min_length=1, max_length=500)
+
+
+class ClassGameOrderRequest(ApiModel):
+    game_ids: list[UUID] = Field(max_length=MAX_CLASS_GAME_COUNT)
 
 
 class SeriesValues(ClassValues):

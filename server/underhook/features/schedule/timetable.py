@@ -1,4 +1,4 @@
-"""Reads of classes as one member sees them. Each takes three statements."""
+"""Reads of classes as one member sees them. Each takes four statements."""
 
 from collections import defaultdict
 from datetime import date, datetime, timedelta
@@ -13,6 +13,8 @@ from underhook.core.clock import get_local_date
 from underhook.core.errors import ApiError, ErrorCode, NotFoundError
 from underhook.features.accounts.authentication import Member
 from underhook.features.children.models import Child
+from underhook.features.games.schemas import GameSummary
+from underhook.features.schedule.class_games import fetch_class_games
 from underhook.features.schedule.models import (
     Attendance,
     AttendanceStatus,
@@ -100,6 +102,7 @@ async def fetch_classes(
     class_ids = [row.ClassSession.id for row in rows]
     reservations_by_class_id = await fetch_own_reservations(session, member.id, class_ids)
     present_ids_by_class_id = await fetch_own_presences(session, member.id, class_ids)
+    games_by_class_id = await fetch_class_games(session, class_ids)
 
     classes = []
     for class_session, series_start_time, booked_count, waitlist_count, is_picked in rows:
@@ -116,6 +119,7 @@ async def fetch_classes(
                 booked_count=booked_count,
                 waitlist_count=waitlist_count,
                 is_picked=is_picked,
+                games=[GameSummary.model_validate(game) for game in games_by_class_id[summary.id]],
                 reservations=reservations_by_class_id[summary.id],
                 present_attendee_ids=present_ids_by_class_id[summary.id],
             )

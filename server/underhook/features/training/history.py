@@ -4,13 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
 
 from underhook.core.enums import System
 from underhook.core.pagination import Page, PageRequest, fetch_page
 from underhook.core.text import build_search_filter
 from underhook.features.accounts.authentication import Caller
-from underhook.features.training.access import build_readable_log_filter
+from underhook.features.training.access import LOG_LOAD_OPTIONS, build_readable_log_filter
 from underhook.features.training.models import TrainingLog
 from underhook.features.training.schemas import TrainingLogResponse
 
@@ -30,7 +29,7 @@ async def list_logs(
     statement = (
         select(TrainingLog)
         .where(TrainingLog.user_id == history_filter.author_id, build_readable_log_filter(caller))
-        .options(selectinload(TrainingLog.rolls))
+        .options(*LOG_LOAD_OPTIONS)
     )
     if history_filter.start_date:
         statement = statement.where(TrainingLog.date >= history_filter.start_date)

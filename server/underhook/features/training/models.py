@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from underhook.core.enums import System
 from underhook.core.models import Base, CreatedAt, build_enum_type
+from underhook.features.games.models import Game
 
 
 class Attire(StrEnum):
@@ -32,6 +33,20 @@ class Roll(Base):
     partner: Mapped[str]
     result: Mapped[RollResult]
     notes: Mapped[str]
+
+
+class TrainingLogGame(Base):
+    __tablename__ = "training_log_games"
+
+    log_id: Mapped[UUID] = mapped_column(
+        ForeignKey("training_logs.id", ondelete="CASCADE"), primary_key=True
+    )
+    game_id: Mapped[UUID] = mapped_column(
+        ForeignKey("games.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    sort_index: Mapped[int]
+
+    game: Mapped[Game] = relationship(lazy="raise")
 
 
 class TrainingLog(Base):
@@ -64,6 +79,16 @@ class TrainingLog(Base):
     rolls: Mapped[list[Roll]] = relationship(
         order_by=Roll.sort_index, cascade="all, delete-orphan", passive_deletes=True, lazy="raise"
     )
+    game_links: Mapped[list[TrainingLogGame]] = relationship(
+        order_by=TrainingLogGame.sort_index,
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        lazy="raise",
+    )
+
+    @property
+    def games(self) -> list[Game]:
+        return [link.game for link in self.game_links]
 
 
 class TrainingLogTombstone(Base):

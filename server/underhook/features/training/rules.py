@@ -11,6 +11,7 @@ BASE_LOG_XP = 10
 XP_PER_ROLL = 2
 MAX_ROLL_XP = 20
 SKILL_POINTS_PER_TAG = 3
+SKILL_POINTS_PER_GAME = 5
 MAX_UTC_OFFSET = timedelta(hours=14)
 
 ONE_DAY = timedelta(days=1)
@@ -21,10 +22,14 @@ def calculate_log_xp(roll_count: int) -> int:
     return BASE_LOG_XP + min(XP_PER_ROLL * roll_count, MAX_ROLL_XP)
 
 
-def calculate_skill_points(tagged_systems: Iterable[System]) -> Counter[System]:
+def calculate_skill_points(
+    tagged_systems: Iterable[System], game_systems: Iterable[System] = ()
+) -> Counter[System]:
     points: Counter[System] = Counter()
     for system in tagged_systems:
         points[system] += SKILL_POINTS_PER_TAG
+    for system in game_systems:
+        points[system] += SKILL_POINTS_PER_GAME
     return points
 
 

@@ -13,6 +13,7 @@ from underhook.core.schemas import (
     SingleLineText,
     remove_duplicates,
 )
+from underhook.features.games.schemas import GameSummary
 from underhook.features.training.models import Attire, RollResult
 
 SystemList = Annotated[
@@ -33,6 +34,11 @@ class TrainingLogRequest(ApiModel):
     class_id: UUID | None = Field(
         default=None,
         description="Ignored unless it is a class of the gym where the log was written",
+    )
+    game_ids: Annotated[list[UUID], AfterValidator(remove_duplicates)] = Field(
+        default_factory=list,
+        max_length=30,
+        description="An id is ignored unless the caller may open that game",
     )
     attire: Attire = Attire.GI
     notes: MultilineText = Field(default="", max_length=10_000)
@@ -62,5 +68,6 @@ class TrainingLogResponse(ApiModel):
     went_well: list[System]
     struggled_with: list[System]
     rolls: list[RollResponse]
+    games: list[GameSummary]
     created_at: dt.datetime
     edited_at: dt.datetime

@@ -7,15 +7,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from underhook.core.clock import get_utc_now
 from underhook.core.errors import ApiError, ErrorCode
 from underhook.core.text import normalize_search_text
-from underhook.features.accounts.authentication import Caller
+from underhook.features.accounts.authentication import Caller, Member
 from underhook.features.accounts.models import User
 from underhook.features.accounts.service import lock_user, set_streak
 from underhook.features.activity.service import record_changed_day
+from underhook.features.games.access import build_openable_game_filter, find_games
+from underhook.features.games.models import Game
+from underhook.features.games.service import record_usage
 from underhook.features.schedule.access import find_gym_class
 from underhook.features.schedule.models import ClassSession
 from underhook.features.training import rules
 from underhook.features.training.access import find_own_log
-from underhook.features.training.models import Roll, TrainingLog, TrainingLogTombstone
+from underhook.features.training.models import (
+    Roll,
+    TrainingLog,
+    TrainingLogGame,
+    TrainingLogTombstone,
+)
 from underhook.features.training.schemas import TrainingLogRequest
 from underhook.features.xp_ledger.models import XpSourceType
 from underhook.features.xp_ledger.service import Award, remove_award, set_award
@@ -32,13 +40,14 @@ async def save_log(
 
     log = await find_own_log(session, caller, log_id)
     if log is None:
-        log = TrainingLog(id=log_id, user_id=user.id, gym_id=user.gym_id)
+        log = TrainingLog(id=log_id, user_id=user.id, gym_id=user.gym_id, game_links=[])
     elif request.edited_at and request.edited_at <= log.edited_at:
         return log
     else:
         record_changed_day(session, log.gym_id, log.date)
 
     class_session = await find_gym_class(session, log.gym_id, request.class_id)
+    await link_games(session, caller, log, request.game_ids)
     apply_request(log, request)
     link_class(log, class_session)
     session.add(log)
@@ -88,15 +97,32 @@ def link_class(log: TrainingLog, class_session: ClassSession | None) -> None:
     log.search_text = build_search_text(log)
 
 
+async def link_games(
+    session: AsyncSession, caller: Caller, log: TrainingLog, game_ids: list[UUID]
+) -> None:
+    """Link those of `game_ids` that the log already has or that `caller` may open."""
+    is_linked = Game.id.in_([link.game_id for link in log.game_links])
+    games = await find_games(session, game_ids, is_linked | build_openable_game_filter(caller))
+    if isinstance(caller, Member):
+        await record_usage(session, caller.gym_id, [game.id for game in games])
+    log.game_links = [
+        TrainingLogGame(game_id=game.id, game=game, sort_index=index)
+        for index, game in enumerate(games)
+    ]
+
+
 def build_search_text(log: TrainingLog) -> str:
     roll_texts = [f"{roll.partner} {roll.notes}" for roll in log.rolls]
-    return normalize_search_text(" ".join([log.class_name or "", log.notes, *roll_texts]))
+    texts = [log.class_name or "", log.notes, *roll_texts, *(game.title for game in log.games)]
+    return normalize_search_text(" ".join(texts))
 
 
 def build_award(log: TrainingLog) -> Award:
     return Award(
         xp=rules.calculate_log_xp(len(log.rolls)),
-        skill_points=rules.calculate_skill_points([*log.went_well, *log.struggled_with]),
+        skill_points=rules.calculate_skill_points(
+            [*log.went_well, *log.struggled_with], [game.system for game in log.games]
+        ),
         earned_on=log.date,
     )
 
