@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.fake_language_model import FakeLanguageModel
 from dev.fake_mailer import FakeMailer
 from dev.fake_purchase_verifier import FakePurchaseVerifier
 from dev.router import create_dev_router
@@ -17,6 +18,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     """Build the real application with stand-ins for its outside services."""
     mailer = FakeMailer()
     services = Services(
+        language_model=FakeLanguageModel(),
         mailer=mailer,
         media_storage=DiskStorage(settings.media_directory),
         purchase_verifier=FakePurchaseVerifier(),

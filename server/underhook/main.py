@@ -5,6 +5,7 @@ import sys
 import uvicorn
 from pydantic import ValidationError
 
+from underhook.adapters.chat_completions_model import ChatCompletionsModel, LanguageModelSettings
 from underhook.adapters.disk_storage import DiskStorage
 from underhook.adapters.smtp_mailer import SmtpMailer, SmtpSettings
 from underhook.adapters.unbound_purchase_verifier import UnboundPurchaseVerifier
@@ -14,7 +15,7 @@ from underhook.core.services import Services
 from underhook.core.settings import Settings
 
 
-class ProductionSettings(SmtpSettings, Settings):
+class ProductionSettings(LanguageModelSettings, SmtpSettings, Settings):
     host: str = "127.0.0.1"
     port: int = 8000
 
@@ -33,6 +34,7 @@ def run_server() -> None:
     settings = load_settings()
     configure_json_logs()
     services = Services(
+        language_model=ChatCompletionsModel(settings) if settings.language_model_url else None,
         mailer=SmtpMailer(settings),
         media_storage=DiskStorage(settings.media_directory),
         purchase_verifier=UnboundPurchaseVerifier(),

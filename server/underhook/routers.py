@@ -1,6 +1,7 @@
 from underhook.core import health
 from underhook.features.account_data import router as account_data
 from underhook.features.accounts import router as accounts
+from underhook.features.assistant import router as assistant
 from underhook.features.blocks import router as blocks
 from underhook.features.chat import router as chat
 from underhook.features.check_ins import router as check_ins
@@ -9,13 +10,16 @@ from underhook.features.classroom import editor_router as classroom_editor
 from underhook.features.classroom import router as classroom
 from underhook.features.cohorts import router as cohorts
 from underhook.features.dashboard import router as dashboard
+from underhook.features.feedback import router as feedback
 from underhook.features.focus import router as focus
 from underhook.features.games import router as games
 from underhook.features.gyms import router as gyms
 from underhook.features.leaderboard import router as leaderboard
 from underhook.features.library import router as library
+from underhook.features.materials import router as materials
 from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
+from underhook.features.model_access import router as model_access
 from underhook.features.notifications import router as notifications
 from underhook.features.planning import router as planning
 from underhook.features.progress import router as progress
@@ -34,6 +38,10 @@ PUBLIC_ROUTERS = [
 AUTHENTICATED_ROUTERS = [
     account_data.router,
     accounts.router,
+    assistant.router,
+    feedback.router,
+    materials.router,
+    model_access.router,
     children.router,
     classroom.router,
     classroom_editor.router,

@@ -6,6 +6,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from underhook.core.clock import get_utc_now
 from underhook.core.context import AppContext
 from underhook.features.accounts.service import delete_expired_auth_records
+from underhook.features.feedback.advice import GENERATE_ADVICE_JOB
 from underhook.features.media.cleanup import delete_unused_media
 from underhook.features.media.processing import CONVERT_VIDEO_JOB, ENCODE_LONG_VIDEO_JOB
 from underhook.features.summaries.generation import generate_due_summaries, revise_changed_summaries
@@ -14,6 +15,7 @@ from underhook.jobs.worker import poll_jobs
 JOB_DEFINITIONS = [
     CONVERT_VIDEO_JOB,
     ENCODE_LONG_VIDEO_JOB,
+    GENERATE_ADVICE_JOB,
 ]
 
 

@@ -1,3 +1,4 @@
+from dev.seed.assistant import seed_assistant
 from dev.seed.chat import seed_conversations
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
@@ -11,7 +12,7 @@ from underhook.core.context import AppContext
 
 
 async def seed_database(context: AppContext) -> None:
-    """Fill an empty database in one transaction, with dates relative to today."""
+    """Fill an empty database, with dates relative to today."""
     async with context.database.begin_transaction() as session:
         seed = await seed_gyms(session)
         await seed_gym_videos(session, context.services.media_storage, seed)
@@ -22,3 +23,4 @@ async def seed_database(context: AppContext) -> None:
         await seed_games(session, seed)
         await seed_conversations(session, seed)
         await seed_coaching(session, seed)
+    await seed_assistant(context, seed)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from pathlib import Path
-from typing import BinaryIO, Protocol
+from typing import BinaryIO, Literal, Protocol
 from uuid import UUID
 
 
@@ -57,7 +57,23 @@ class PurchaseVerifier(Protocol):
 
 
 @dataclass(frozen=True)
+class PromptMessage:
+    role: Literal["system", "user", "assistant"]
+    content: str
+
+
+class LanguageModelError(Exception):
+    pass
+
+
+class LanguageModel(Protocol):
+    async def generate_reply(self, messages: list[PromptMessage]) -> str:
+        """Return the reply, or raise LanguageModelError for a refusal or a failure."""
+
+
+@dataclass(frozen=True)
 class Services:
+    language_model: LanguageModel | None
     mailer: Mailer
     media_storage: MediaStorage
     purchase_verifier: PurchaseVerifier

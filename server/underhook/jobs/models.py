@@ -13,6 +13,7 @@ class JobKind(StrEnum):
 
     CONVERT_VIDEO = auto()
     ENCODE_LONG_VIDEO = auto()
+    GENERATE_ADVICE = auto()
 
 
 class Job(Base):

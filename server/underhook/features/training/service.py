@@ -14,6 +14,7 @@ from underhook.features.activity.service import record_changed_day
 from underhook.features.games.access import build_openable_game_filter, find_games
 from underhook.features.games.models import Game
 from underhook.features.games.service import record_usage
+from underhook.features.model_access.service import has_model_consent
 from underhook.features.schedule.access import find_gym_class
 from underhook.features.schedule.models import ClassSession
 from underhook.features.training import rules
@@ -27,6 +28,8 @@ from underhook.features.training.models import (
 from underhook.features.training.schemas import TrainingLogRequest
 from underhook.features.xp_ledger.models import XpSourceType
 from underhook.features.xp_ledger.service import Award, remove_award, set_award
+from underhook.jobs.models import JobKind
+from underhook.jobs.queue import enqueue_job
 
 
 async def save_log(
@@ -54,6 +57,8 @@ async def save_log(
     record_changed_day(session, log.gym_id, log.date)
     await set_award(session, user, XpSourceType.TRAINING_LOG, log.id, build_award(log))
     await replay_streak(session, user)
+    if await has_model_consent(session, user.id):
+        enqueue_job(session, JobKind.GENERATE_ADVICE, log.id)
     return log
 
 
