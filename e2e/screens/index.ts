@@ -1,4 +1,5 @@
 import { screens as account } from './account';
+import { screens as assistant } from './assistant';
 import { screens as chat } from './chat';
 import { screens as classroom } from './classroom';
 import { screens as coaching } from './coaching';
@@ -7,6 +8,7 @@ import { screens as training } from './training';
 
 export const SCREENS_BY_AREA = {
   account,
+  assistant,
   classroom,
   chat,
   schedule,

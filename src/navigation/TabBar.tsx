@@ -6,6 +6,7 @@ import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AssistantMark } from '@/components/feedback/AssistantMark';
 import { CountBadge, GradientFill, Icon, Text, Touchable } from '@/components/ui';
 import { useUnreadMessageCount } from '@/queries/conversations';
 import { colors, radii, shadows, spacing } from '@/theme';
@@ -21,6 +22,7 @@ interface TabButtonProps {
 
 function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): ReactNode {
   const { t } = useTranslation();
+  const icon = isActive ? tab.activeIcon : tab.icon;
   const label = t(`tabs.${tab.labelKey}`);
   return (
     <Touchable
@@ -32,11 +34,11 @@ function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): Rea
     >
       <View style={styles.iconSlot}>
         {isActive && <View style={styles.glow} />}
-        <Icon
-          name={isActive ? tab.activeIcon : tab.icon}
-          size={24}
-          color={isActive ? 'accent' : 'muted'}
-        />
+        {icon ? (
+          <Icon name={icon} size={24} color={isActive ? 'accent' : 'muted'} />
+        ) : (
+          <AssistantMark />
+        )}
         <CountBadge count={unreadCount} style={styles.badge} />
       </View>
       <Text

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ActiveView } from '@/api/generated';
 import type { IconName } from '@/components/ui';
 import type { tabs } from '@/i18n/en';
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { ClassroomTabScreen } from '@/screens/classroom/ClassroomScreen';
 import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
@@ -17,12 +18,14 @@ export type TabName = keyof TabParamList;
 
 export interface TabDefinition {
   labelKey: keyof typeof tabs;
-  icon: IconName;
-  activeIcon: IconName;
+  /** Without icons, the tab shows the assistant's mark. */
+  icon?: IconName;
+  activeIcon?: IconName;
   getComponent: () => ComponentType;
 }
 
 export const TABS: Record<TabName, TabDefinition> = {
+  Assistant: { labelKey: 'assistant', getComponent: () => AssistantScreen },
   Chat: {
     labelKey: 'chat',
     icon: 'chatbubbles-outline',
@@ -68,7 +71,7 @@ export const TABS: Record<TabName, TabDefinition> = {
 };
 
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
-  student: ['StudentHome', 'Training', 'Classroom', 'Chat'],
+  student: ['StudentHome', 'Training', 'Assistant', 'Classroom', 'Chat'],
   gym: ['GymHome', 'Schedule', 'Roster', 'Classroom', 'Chat'],
   family: [],
 };

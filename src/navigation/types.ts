@@ -16,6 +16,7 @@ import type { TrainingParams } from './routes/training';
 export type TabParamList = {
   Chat: undefined;
   Classroom: undefined;
+  Assistant: undefined;
   GymHome: undefined;
   /** The schedule opens on the day of `addedClass`. */
   Schedule: { addedClass?: Pick<ClassResponse, 'id' | 'date'> } | undefined;

@@ -8,7 +8,7 @@ import { replaceCachedLog } from '@/queries/trainingLogCache';
 import { applyChangeToProgress } from './logPreview';
 import type { LogChange } from './types';
 
-const AFFECTED_TAGS = ['training', 'progress'];
+const AFFECTED_TAGS = ['training', 'progress', 'feedback', 'dashboard'];
 
 async function requestChange(
   change: LogChange,

@@ -41,6 +41,7 @@ export const gradients = {
   tabBar: ['#030C22', '#061A4A'],
   coverFade: ['rgba(3, 10, 23, 0)', 'rgba(3, 10, 23, 0.42)', '#030A17'],
   videoScrim: ['rgba(1, 4, 12, 0.12)', 'rgba(1, 4, 12, 0.3)', 'rgba(1, 4, 12, 0.72)'],
+  assistant: ['#2CC2FF', '#8A5CFF', '#FF6BD6'],
   logo: ['#5FDCFF', '#1E8BFF', '#2447FF'],
 } as const;
 
@@ -51,6 +52,7 @@ export const shadows = {
   field: 'inset 0 0 16px #0048FF40',
   action: '0 0 22px #0A6AE666',
   actionEdge: 'inset 0 0 16px #2CC2FFAA',
+  assistant: '0 0 12px #8A5CFF99',
   activeIcon: '0 0 16px 10px #2CC2FF40',
 } as const;
 

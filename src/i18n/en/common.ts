@@ -68,6 +68,7 @@ export const sync = {
 };
 
 export const tabs = {
+  assistant: 'Assistant',
   chat: 'Chat',
   classroom: 'Classroom',
   home: 'Home',

@@ -10,6 +10,7 @@ export const errors: Record<ApiErrorCode, string> = {
   forbidden: 'Your account can’t do this.',
   future_date: 'The date is in the future. Choose today or an earlier day.',
   group_full: 'This group has no room for that many people.',
+  generation_failed: 'Couldn’t generate right now, try again.',
   gym_required: 'Join a gym to do this.',
   internal_error: 'Something went wrong on our side. Try again in a moment.',
   invalid_request: 'Some of the details weren’t accepted. Check them and try again.',
@@ -24,6 +25,7 @@ export const errors: Record<ApiErrorCode, string> = {
   media_quota_exceeded: 'Your gym’s storage is full. The coach can delete videos to make room.',
   media_too_large:
     'This file is too large. The limit is 20 MB for a picture, 500 MB for a video, and 8 GB for a coach’s video.',
+  model_consent_required: 'The assistant needs your consent before it can answer.',
   network_error: 'Can’t reach Underhook right now. Try again.',
   no_alternative_game: 'No other game fits this focus, so this one stays.',
   not_found: 'This is no longer available.',

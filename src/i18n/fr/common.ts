@@ -71,6 +71,7 @@ export const sync = {
 };
 
 export const tabs = {
+  assistant: 'Assistant',
   chat: 'Messages',
   classroom: 'Académie',
   home: 'Accueil',

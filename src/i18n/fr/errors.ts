@@ -8,6 +8,7 @@ export const errors = {
   forbidden: 'Votre compte ne permet pas cette action.',
   future_date: 'Cette date est à venir. Choisissez aujourd’hui ou un jour passé.',
   group_full: 'Ce groupe ne peut pas accueillir autant de personnes.',
+  generation_failed: 'Génération impossible pour le moment, réessayez.',
   gym_required: 'Rejoignez un club pour continuer.',
   internal_error: 'Un problème est survenu de notre côté. Réessayez dans un instant.',
   invalid_request: 'Certains renseignements ont été refusés. Vérifiez-les et réessayez.',
@@ -24,6 +25,7 @@ export const errors = {
     'L’espace de stockage du club est plein. Le coach peut supprimer des vidéos pour en libérer.',
   media_too_large:
     'Ce fichier est trop volumineux. La limite est de 20 Mo par image, 500 Mo par vidéo et 8 Go par vidéo de coach.',
+  model_consent_required: 'L’assistant a besoin de votre consentement pour répondre.',
   network_error: 'Impossible de joindre Underhook pour le moment. Réessayez.',
   no_alternative_game: 'Aucun autre jeu ne correspond à ce thème. Celui-ci reste en place.',
   not_found: 'Ce contenu n’est plus disponible.',

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './assistant';
 export * from './classes';
 export * from './classroom';
 export * from './chat';

@@ -1,8 +1,10 @@
-import type { CohortResponse } from '@/api/generated';
+import type { CohortResponse, FocusResponse } from '@/api/generated';
 import { formOptions, Stack } from '@/navigation/Stack';
 import { AttendanceScreen } from '@/screens/attendance/AttendanceScreen';
 import { CheckInInboxScreen } from '@/screens/checkIns/CheckInInboxScreen';
 import { CheckInScreen } from '@/screens/checkIns/CheckInScreen';
+import { FeedbackScreen } from '@/screens/feedback/FeedbackScreen';
+import { FocusScreen } from '@/screens/feedback/FocusScreen';
 import { LeaderboardScreen } from '@/screens/leaderboard/LeaderboardScreen';
 import { CohortEditorScreen } from '@/screens/roster/CohortEditorScreen';
 import { StudentDetailScreen } from '@/screens/roster/StudentDetailScreen';
@@ -16,6 +18,8 @@ export type CoachingParams = {
   CheckInInbox: { studentId: string } | undefined;
   /** Edits `cohort`, or creates one that starts with `selectedIds`. */
   CohortEditor: { cohort?: CohortResponse; selectedIds?: string[] };
+  Feedback: undefined;
+  Focus: { focus: Omit<FocusResponse, 'id'> };
   Leaderboard: undefined;
   StudentDetail: { studentId: string };
   StudentLogs: { studentId: string };
@@ -33,6 +37,8 @@ export const coachingRoutes = (
       getComponent={() => CohortEditorScreen}
       options={formOptions}
     />
+    <Stack.Screen name="Feedback" getComponent={() => FeedbackScreen} />
+    <Stack.Screen name="Focus" getComponent={() => FocusScreen} />
     <Stack.Screen name="Leaderboard" getComponent={() => LeaderboardScreen} />
     <Stack.Screen name="StudentDetail" getComponent={() => StudentDetailScreen} />
     <Stack.Screen name="StudentLogs" getComponent={() => StudentLogsScreen} />

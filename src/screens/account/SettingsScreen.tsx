@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/StackHeader';
 import { ScrollContent, Text } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 
+import { ModelConsentSection } from './ModelConsentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ReminderSection } from './ReminderSection';
 import { SafetySection } from './SafetySection';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <ViewSwitcher />
         <PreferencesSection />
+        <ModelConsentSection />
         <ReminderSection />
         <SafetySection />
         <RestorePurchasesButton variant="secondary" icon="refresh" />

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FocusResponse } from '@/api/generated';
-import { Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { Card, Chevron, Column, IconTile, Row, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getFocusLabel } from '@/i18n/focusLabel';
@@ -12,6 +13,7 @@ import { useFocusAssignments } from '@/queries/focus';
 /** This week's focus and the next one. Renders nothing if neither is set. */
 export function FocusCard(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const weekStart = getWeekStart(useToday());
   const assignments = useFocusAssignments().data ?? [];
@@ -27,7 +29,7 @@ export function FocusCard(): ReactNode {
   }
 
   return (
-    <Card>
+    <Card onPress={() => navigation.navigate('Focus', { focus })}>
       <Row gap="md">
         <IconTile name="locate" />
         <Column flex>
@@ -43,6 +45,7 @@ export function FocusCard(): ReactNode {
             </Text>
           )}
         </Column>
+        <Chevron />
       </Row>
     </Card>
   );

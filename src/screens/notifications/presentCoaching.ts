@@ -17,7 +17,7 @@ export function presentFocusAssigned(
     icon: 'locate',
     title: t('focus.notification', { area: getFocusLabel(t, content) }),
     body: t('focus.weekOf', { date: formatter.formatDate(content.weekStart, 'monthDay') }),
-    openSubject: () => navigation.navigate('Tabs', undefined, { pop: true }),
+    openSubject: () => navigation.navigate('Focus', { focus: content }),
   };
 }
 

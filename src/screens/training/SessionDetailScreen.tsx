@@ -30,6 +30,7 @@ import { rollResultColors } from '@/theme';
 
 import { RejectionNotice } from './RejectionNotice';
 import { SessionActions } from './SessionActions';
+import { SessionFeedback } from './SessionFeedback';
 import { SessionStats } from './SessionStats';
 
 function SummaryCard({ log }: { log: TrainingLog }): ReactNode {
@@ -115,7 +116,13 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
               <SummaryCard log={log} />
               <NotesCard log={log} />
               {log.rolls.length > 0 && <RollList rolls={log.rolls} />}
-              {!route.params.isReadOnly && <SessionActions log={log} />}
+              {!route.params.isReadOnly && (
+                <>
+                  <SectionHeader title={t('feedback.title')} />
+                  <SessionFeedback log={log} />
+                  <SessionActions log={log} />
+                </>
+              )}
             </>
           )}
         </QueryView>

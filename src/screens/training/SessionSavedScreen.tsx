@@ -29,6 +29,7 @@ import { spacing } from '@/theme';
 
 import { LevelUpConfetti } from './LevelUpConfetti';
 import { RejectionNotice } from './RejectionNotice';
+import { SessionFeedback } from './SessionFeedback';
 import { SessionStats } from './SessionStats';
 import { StreakCard } from './StreakCard';
 
@@ -116,6 +117,7 @@ export function SessionSavedScreen({ navigation, route }: ScreenProps<'SessionSa
               <Card>
                 <SessionStats log={log} />
               </Card>
+              <SessionFeedback log={log} />
             </>
           )}
         </QueryView>

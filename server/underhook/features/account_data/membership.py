@@ -13,7 +13,7 @@ from underhook.features.focus.service import delete_student_focus
 from underhook.features.notifications.contents import MembershipEndedContent
 from underhook.features.notifications.service import notify_users
 from underhook.features.schedule.reservations import release_future_spots
-from underhook.features.subscriptions.service import revoke_grant
+from underhook.features.subscriptions.service import delete_grant
 from underhook.features.xp_ledger.gym_xp import preserve_leaderboard_unlock
 
 
@@ -27,7 +27,7 @@ async def end_membership(session: AsyncSession, gym: Gym, user_id: UUID) -> None
     await remove_user_from_conversations(session, gym.id, user.id)
     await remove_from_cohorts(session, user.id)
     await delete_student_focus(session, user.id)
-    await revoke_grant(session, gym.owner_coach_id, user.id)
+    await delete_grant(session, gym.owner_coach_id, user.id)
     clear_membership(user)
 
 

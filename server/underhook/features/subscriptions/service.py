@@ -98,6 +98,12 @@ async def grant_access(session: AsyncSession, coach: Member, request: GrantAcces
     notify_users(session, user_ids - subscriber_ids, AccessGrantedContent(), actor_id=coach.id)
 
 
+async def delete_grant(session: AsyncSession, coach_id: UUID, user_id: UUID) -> None:
+    """Delete the user's grant, if there is one."""
+    if grant := await session.get(Subscription, (user_id, coach_id, SubscriptionSource.GRANT)):
+        await session.delete(grant)
+
+
 async def revoke_grant(session: AsyncSession, coach_id: UUID, user_id: UUID) -> None:
     revoked_user_id = await session.scalar(
         update(Subscription)

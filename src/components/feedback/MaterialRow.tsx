@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { VideoRow } from '@/components/media/VideoRow';
+import type { Material } from '@/queries/materials';
+
+/** A row that opens one of the coach's videos, games or path steps. */
+export function MaterialRow({ material }: { material: Material }): ReactNode {
+  switch (material.type) {
+    case 'video':
+      return <VideoRow size="small" video={material.video} />;
+  }
+}

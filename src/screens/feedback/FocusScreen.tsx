@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MaterialRow } from '@/components/feedback/MaterialRow';
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+import { Column, EmptyState, MatArtwork, QueryList, SectionHeader, Text } from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
+import { getFocusLabel } from '@/i18n/focusLabel';
+import { deriveHue } from '@/lib/hue';
+import type { ScreenProps } from '@/navigation/types';
+import { useMaterials } from '@/queries/materials';
+import { radii, spacing } from '@/theme';
+
+export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactNode {
+  const { focus } = route.params;
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const materialsQuery = useMaterials(focus.area);
+  return (
+    <Screen header={<StackHeader title={t('feedback.focusTitle')} />}>
+      <QueryList
+        query={materialsQuery}
+        header={
+          <Column justify="flex-end" style={styles.cover}>
+            <MatArtwork hue={deriveHue(focus.area)} />
+            <Text variant="label">
+              {t('focus.weekOf', { date: formatter.formatDate(focus.weekStart, 'monthDay') })}
+            </Text>
+            <Text role="heading" variant="cover">
+              {getFocusLabel(t, focus)}
+            </Text>
+          </Column>
+        }
+        getItemType={(material) => material.type}
+        renderItem={(material, previousMaterial) => (
+          <>
+            {material.type !== previousMaterial?.type && (
+              <SectionHeader title={t(`feedback.materialTypes.${material.type}`)} />
+            )}
+            <MaterialRow material={material} />
+          </>
+        )}
+        emptyState={
+          <EmptyState
+            compact
+            icon="locate"
+            title={t('feedback.noMaterialTitle')}
+            message={t('feedback.noMaterial')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { minHeight: 150, overflow: 'hidden', padding: spacing.lg, borderRadius: radii.card },
+});
