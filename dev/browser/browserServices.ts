@@ -7,8 +7,17 @@ import { TextInput } from 'react-native';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserReminderScheduler } from './browserReminderScheduler';
 
+/** A browser scrolls to a focused field, which displaces a sheet that is still sliding in. */
+function preventFocusScrollInSheets(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function (options) {
+    focus.call(this, { preventScroll: this.closest('[role="dialog"]') !== null, ...options });
+  };
+}
+
 /** Stand-ins for what a phone has and a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
+  preventFocusScrollInSheets();
   // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // expo-video ignores the promise of `video.play()`, which rejects if a pause comes first.

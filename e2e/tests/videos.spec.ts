@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { callApi, createCoach, createMember } from '../support/api';
 import {
   addLesson,
@@ -24,6 +26,11 @@ async function submitVideo(app, file) {
   await app.getField('Title').fill('Half guard');
   await app.getField('Chapters').fill('0:00 Why half guard\n1:00 Knee shield');
   await app.tapControl('Save');
+}
+
+async function openVideoEditor(app) {
+  await app.tapControl('More');
+  await app.tapInSheet('Edit video');
 }
 
 async function expectPlaybackPast(app, positionSec) {
@@ -88,6 +95,27 @@ test('a text file named clip.mp4 is refused, and its draft is kept', async ({ ap
   await expect(app.getText(/^This file isn’t a video/)).toBeVisible();
   await app.tapControl('Edit');
   await expect(app.getField('Chapters')).toHaveValue('0:00 Why half guard\n1:00 Knee shield');
+});
+
+test('editing a linked video keeps it in the tab that it was moved to', async ({ app }) => {
+  const coach = await createCoach();
+  await callApi(coach, 'PUT', `/classroom/labels/tabs/${randomUUID()}`, { name: 'Guard' });
+  await openClassroom(app, coach);
+  await app.tapControl('Add video');
+  await app.tapControl('Link', 'radio');
+  await app.getField('Video link').fill('Look at this: videos.example.com/watch?v=1');
+  await app.getField('Title').fill('Half guard');
+  await app.tapControl('Save');
+  await app.tapControl(/^Half guard/);
+  await expect(app.getControl('Watch on videos.example.com')).toBeVisible();
+
+  await openVideoEditor(app);
+  await app.tapControl('Classroom tab, Lessons');
+  await app.tapInSheet('Guard', 'radio');
+  await app.tapControl('Save');
+  await openVideoEditor(app);
+
+  await expect(app.getControl('Classroom tab, Guard')).toBeVisible();
 });
 
 test('Play after the URL has expired resumes on a new URL', async ({ app, page }) => {

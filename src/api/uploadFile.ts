@@ -9,6 +9,7 @@ import {
   type MediaPurpose,
   type MediaResponse,
   startUpload,
+  uploadMedia,
   uploadMediaPart,
 } from './generated';
 
@@ -32,27 +33,28 @@ interface UploadOptions extends FileUpload {
 }
 
 async function sendPart(options: UploadOptions, offset: number): Promise<MediaResponse> {
-  const { mediaId, file, readFilePart, signal, onProgress } = options;
+  const { mediaId, purpose, file, readFilePart, signal, onProgress } = options;
   const length = Math.min(PART_SIZE_BYTES, file.sizeBytes - offset);
   const part = await readFilePart(file.uri, offset, length).catch((cause: unknown) => {
     throw new UnreadableFileError(`Cannot read the file at offset ${offset}`, { cause });
   });
   const form = new FormData();
   form.append('file', part.content);
+  const request = {
+    body: { file: part.content },
+    // The generated serializer would turn React Native's file reference into JSON.
+    bodySerializer: () => form,
+    // Without it axios sends a URL-encoded type, which Android refuses for FormData.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: PART_TIMEOUT_MS,
+    signal,
+    onUploadProgress: ({ loaded }: AxiosProgressEvent) =>
+      !signal.aborted && onProgress(offset + Math.min(loaded, length)),
+  };
   try {
-    const response = await uploadMediaPart({
-      path: { id: mediaId },
-      query: { offset },
-      body: { file: part.content },
-      // The generated serializer would turn React Native's file reference into JSON.
-      bodySerializer: () => form,
-      // Without it axios sends a URL-encoded type, which Android refuses for FormData.
-      headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: PART_TIMEOUT_MS,
-      signal,
-      onUploadProgress: ({ loaded }: AxiosProgressEvent) =>
-        onProgress(offset + Math.min(loaded, length)),
-    });
+    const response = await (length === file.sizeBytes
+      ? uploadMedia({ ...request, query: { id: mediaId, purpose } })
+      : uploadMediaPart({ ...request, path: { id: mediaId }, query: { offset } }));
     return response.data;
   } finally {
     part.release();
@@ -79,6 +81,9 @@ export async function uploadFile(options: UploadOptions): Promise<MediaResponse>
   const { mediaId, purpose, file, signal, onProgress } = options;
   if (file.sizeBytes === 0) {
     throw new UnreadableFileError('file.sizeBytes is 0');
+  }
+  if (file.sizeBytes <= PART_SIZE_BYTES) {
+    return sendPartWithRetries(options, 0);
   }
   const body = { purpose, sizeBytes: file.sizeBytes };
   let media = (await startUpload({ path: { id: mediaId }, body, signal })).data;

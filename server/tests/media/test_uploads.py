@@ -1,5 +1,6 @@
 import asyncio
 from io import BytesIO
+from uuid import uuid4
 
 import pytest
 from PIL import ExifTags, Image
@@ -49,6 +50,15 @@ async def test_last_part_sent_twice_at_once_queues_one_job(context, student):
     )
 
     assert [parse_json(response)["status"] for response in responses] == ["processing"] * 2
+    assert await list_job_kinds(context) == ["convert_video"]
+
+
+async def test_whole_file_sent_twice_with_one_id_queues_one_job(context, student):
+    url = f"/media?purpose=clip&id={uuid4()}"
+
+    await student.post(url, files={"file": build_video()})
+    await student.post(url, files={"file": build_video()})
+
     assert await list_job_kinds(context) == ["convert_video"]
 
 

@@ -1,5 +1,5 @@
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
-import { createStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 
 import { resolveApiUrl } from '@/api/client';
 import type { StreamResponse } from '@/api/generated';
@@ -7,29 +7,12 @@ import type { TimeRange } from '@/lib/chapters';
 import { clamp } from '@/lib/numbers';
 import type { ProgressReport } from '@/queries/videos';
 
+import { createPlaybackStore, type PlaybackState, PlayerError } from './playbackState';
+
 const TIME_UPDATE_INTERVAL_SEC = 0.25;
 const REPORT_INTERVAL_MS = 10_000;
 const EXPIRY_MARGIN_MS = 60_000;
 const SEEK_TOLERANCE_SEC = 1;
-
-export class PlayerError extends Error {}
-
-export interface PlaybackState {
-  streamUrl: string | null;
-  /** False while the poster covers the picture. */
-  hasStarted: boolean;
-  /** The user's intent. It stays true while buffering. */
-  isPlaying: boolean;
-  isBuffering: boolean;
-  hasEnded: boolean;
-  /** A PlayerError, or the failure of `loadStream`. */
-  error: unknown;
-  positionSec: number;
-  /** 0 while unknown. */
-  durationSec: number;
-  loop: TimeRange | null;
-  isMirrored: boolean;
-}
 
 export interface PlaybackOptions {
   loadStream: () => Promise<StreamResponse>;
@@ -55,18 +38,7 @@ export class Playback {
   constructor(options: PlaybackOptions) {
     this.options = options;
     this.lastReport = { positionSec: options.startSec, isPlaying: false, sentAt: Date.now() };
-    this.store = createStore<PlaybackState>(() => ({
-      streamUrl: null,
-      hasStarted: false,
-      isPlaying: false,
-      isBuffering: false,
-      hasEnded: false,
-      error: null,
-      positionSec: options.startSec,
-      durationSec: options.durationSec,
-      loop: null,
-      isMirrored: false,
-    }));
+    this.store = createPlaybackStore(options.startSec, options.durationSec);
   }
 
   get state(): PlaybackState {
@@ -80,6 +52,7 @@ export class Playback {
     }
     this.isLoadingStream = true;
     this.player = null;
+    this.isPlayerReady = false;
     this.store.setState({ streamUrl: null, error: null, isBuffering: true });
     try {
       const { url, expiresInSec } = await this.options.loadStream();

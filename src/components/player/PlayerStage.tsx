@@ -9,7 +9,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/stores/toast';
 
-import { PlayerError } from './Playback';
+import { PlayerError } from './playbackState';
 import { PlayerControls, type PlayerControlsProps } from './PlayerControls';
 import { PlayerMessage } from './PlayerMessage';
 

@@ -1,14 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { VideoSummary } from '@/api/generated';
 import { getAudienceLabel } from '@/components/media/videoLabels';
+import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
 import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
+import { VideoThumbnail } from '@/components/media/VideoThumbnail';
 import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { ReorderableRow } from '@/components/ReorderableRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { Button, EmptyState, ErrorNotice, ListCard, QueryList } from '@/components/ui';
+import { Button, EmptyState, ErrorNotice, QueryList } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useClassroom, useClassroomItems, useSaveClassroomItem } from '@/queries/classrooms';
 import { useMe } from '@/queries/me';
@@ -16,12 +19,15 @@ import { showToast } from '@/stores/toast';
 
 import { ItemMenu } from './ItemMenu';
 
+const MIN_WIDTH_FOR_THUMBNAILS = 360;
+
 export function EditClassroomTabScreen({
   navigation,
   route,
 }: ScreenProps<'EditClassroomTab'>): ReactNode {
   const { t } = useTranslation();
   const { tabId } = route.params;
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAILS;
   const coachId = useMe().id;
   const tabs = useClassroom(coachId).data?.tabs ?? [];
   const itemsQuery = useClassroomItems(coachId, { tabId });
@@ -48,17 +54,16 @@ export function EditClassroomTabScreen({
   function renderVideo(video: VideoSummary): ReactNode {
     const index = videoIds.indexOf(video.id);
     return (
-      <ListCard>
-        <ReorderableRow
-          title={video.title}
-          subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
-          index={index}
-          rowCount={videoIds.length}
-          isMoving={saveItem.isPending}
-          onMove={(targetIndex) => swapAdjacentItems(Math.min(index, targetIndex))}
-          onPress={() => setMenuVideo(video)}
-        />
-      </ListCard>
+      <ReorderableRow
+        leading={isWide && <VideoThumbnail video={video} size="small" />}
+        title={video.title}
+        subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
+        index={index}
+        rowCount={videoIds.length}
+        isMoving={saveItem.isPending}
+        onMove={(targetIndex) => swapAdjacentItems(Math.min(index, targetIndex))}
+        onPress={() => setMenuVideo(video)}
+      />
     );
   }
 
@@ -84,6 +89,7 @@ export function EditClassroomTabScreen({
       <QueryList
         query={itemsQuery}
         renderItem={renderVideo}
+        skeleton={<VideoListSkeleton />}
         header={<VideoUploadList />}
         emptyState={
           <EmptyState

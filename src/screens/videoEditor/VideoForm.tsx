@@ -53,7 +53,9 @@ export function VideoForm({
   const { submitDraft, discardDraft } = useVideoUploader();
   const [isUploadStarted, setIsUploadStarted] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: buildFormValues(original, draft?.upload),
+    // `original` may come from the cache first. Its refetch updates the untouched fields.
+    values: buildFormValues(original, draft?.upload),
+    resetOptions: { keepDirtyValues: true },
   });
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: system } = useController({ control, name: 'system' });

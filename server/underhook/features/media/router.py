@@ -55,13 +55,17 @@ async def receive_part(request: Request, offset: int) -> AsyncIterator[uploads.U
     "/media", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES, openapi_extra=FILE_FORM_OPENAPI
 )
 async def upload_media(
-    context: Context, member: CurrentMember, request: Request, purpose: MediaPurpose
+    context: Context,
+    member: CurrentMember,
+    request: Request,
+    purpose: MediaPurpose,
+    id: UUID | None = None,
 ) -> MediaResponse:
-    """Upload a file of up to 20 MB in one request."""
+    """Upload a file of up to 20 MB in one request. Repeating an `id` stores nothing more."""
     require_purpose_allowed(member, purpose)
     async with receive_part(request, offset=0) as part:
         start_request = StartUploadRequest(purpose=purpose, size_bytes=part.size_bytes)
-        media = await uploads.start_upload(context, member, uuid4(), start_request)
+        media = await uploads.start_upload(context, member, id or uuid4(), start_request)
         media = await uploads.store_part(context, member.id, media, part)
     return service.build_media_response(context.settings, media)
 
