@@ -27,8 +27,10 @@ def select_gym_coach_id(user_id: UUID) -> ScalarSelect[UUID]:
 
 
 def build_playable_filter() -> ColumnElement[bool]:
-    media_status = select(Media.status).where(Media.id == Video.media_id).correlate(Video)
-    return Video.media_id.is_(None) | (media_status.scalar_subquery() == MediaStatus.READY)
+    # With the comparison outside the subquery, PostgreSQL expects 0.5% of the rows to match and
+    # chooses a quadratic join.
+    is_ready = select(Media.status == MediaStatus.READY).where(Media.id == Video.media_id)
+    return Video.media_id.is_(None) | is_ready.correlate(Video).scalar_subquery()
 
 
 def build_openable_video_filter(user_id: UUID) -> ColumnElement[bool]:
