@@ -3,6 +3,7 @@ from underhook.features.account_data import router as account_data
 from underhook.features.accounts import router as accounts
 from underhook.features.assistant import router as assistant
 from underhook.features.blocks import router as blocks
+from underhook.features.challenges import router as challenges
 from underhook.features.chat import router as chat
 from underhook.features.check_ins import router as check_ins
 from underhook.features.children import router as children
@@ -10,6 +11,7 @@ from underhook.features.classroom import editor_router as classroom_editor
 from underhook.features.classroom import router as classroom
 from underhook.features.cohorts import router as cohorts
 from underhook.features.dashboard import router as dashboard
+from underhook.features.discussions import router as discussions
 from underhook.features.feedback import router as feedback
 from underhook.features.focus import router as focus
 from underhook.features.games import router as games
@@ -21,6 +23,7 @@ from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
 from underhook.features.model_access import router as model_access
 from underhook.features.notifications import router as notifications
+from underhook.features.paths import router as paths
 from underhook.features.planning import router as planning
 from underhook.features.progress import router as progress
 from underhook.features.schedule import games_router as class_games
@@ -45,6 +48,9 @@ AUTHENTICATED_ROUTERS = [
     children.router,
     classroom.router,
     classroom_editor.router,
+    challenges.router,
+    discussions.router,
+    paths.router,
     blocks.router,
     chat.messages_router,
     chat.router,

@@ -1,10 +1,13 @@
 from dev.seed.assistant import seed_assistant
+from dev.seed.challenges import seed_challenges
 from dev.seed.chat import seed_conversations
 from dev.seed.children import seed_children
 from dev.seed.classrooms import seed_classrooms
 from dev.seed.coaching import seed_coaching
+from dev.seed.discussions import seed_discussions
 from dev.seed.games import seed_games
 from dev.seed.gyms import seed_gyms
+from dev.seed.paths import seed_paths
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
 from dev.seed.videos import seed_gym_videos
@@ -21,6 +24,9 @@ async def seed_database(context: AppContext) -> None:
         await seed_children(session, seed)
         await seed_schedule(session, seed)
         await seed_games(session, seed)
+        await seed_paths(session, seed)
+        await seed_challenges(session, context.services.media_storage, seed)
+        await seed_discussions(session, context.services.media_storage, seed)
         await seed_conversations(session, seed)
         await seed_coaching(session, seed)
     await seed_assistant(context, seed)

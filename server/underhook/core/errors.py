@@ -9,6 +9,8 @@ class ErrorCode(StrEnum):
     ALREADY_IN_GYM = auto()
     ATTENDANCE_NOT_OPEN = auto()
     CAPACITY_BELOW_BOOKED = auto()
+    CHALLENGE_CLOSED = auto()
+    CHALLENGE_WEEK_TAKEN = auto()
     CHILD_LIMIT_REACHED = auto()
     CLASS_FULL = auto()
     CLASS_STARTED = auto()

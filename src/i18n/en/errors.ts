@@ -4,6 +4,8 @@ export const errors: Record<ApiErrorCode, string> = {
   already_in_gym: 'You already belong to a gym.',
   attendance_not_open: 'Attendance opens on the day of the class.',
   capacity_below_booked: 'More people than that are already booked.',
+  challenge_closed: 'That week is over, so its challenge is closed.',
+  challenge_week_taken: 'That week already has a challenge. Choose another week.',
   child_limit_reached: 'This account can’t hold any more children.',
   class_full: 'Class is full',
   class_started: 'This class has already started.',

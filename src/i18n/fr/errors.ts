@@ -2,6 +2,8 @@ export const errors = {
   already_in_gym: 'Vous faites déjà partie d’un club.',
   attendance_not_open: 'Les présences se prennent à partir du jour du cours.',
   capacity_below_booked: 'Il y a déjà plus de réservations que cela.',
+  challenge_closed: 'Cette semaine est terminée, son défi est donc fermé.',
+  challenge_week_taken: 'Cette semaine a déjà un défi. Choisissez-en une autre.',
   child_limit_reached: 'Ce compte ne peut pas accueillir d’autres enfants.',
   class_full: 'Le cours est complet',
   class_started: 'Ce cours a déjà commencé.',

@@ -2,6 +2,10 @@ import type { NotificationResponse } from '@/api/generated';
 
 import type { Presentation, PresenterContext } from './presentation';
 import {
+  presentChallengeEntryRemoved,
+  presentChallengePosted,
+} from './presentChallengeNotifications';
+import {
   presentBookingRemoved,
   presentClassCancelled,
   presentClassChanged,
@@ -17,6 +21,7 @@ import {
   presentRankChanged,
 } from './presentCoaching';
 import { presentPartnerLinked } from './presentPartnerLinked';
+import { presentPostMentioned, presentPostReplied } from './presentPostNotifications';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
@@ -48,6 +53,14 @@ export function presentNotification(
       return presentAccessGranted(context);
     case 'access_requested':
       return presentAccessRequested(context);
+    case 'challenge_posted':
+      return presentChallengePosted(content, context);
+    case 'challenge_entry_removed':
+      return presentChallengeEntryRemoved(content, context);
+    case 'post_mentioned':
+      return presentPostMentioned(content, context);
+    case 'post_replied':
+      return presentPostReplied(content, context);
     case 'check_in_received':
       return presentCheckInReceived(content, context);
     case 'check_in_replied':

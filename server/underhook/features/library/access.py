@@ -48,6 +48,14 @@ def build_openable_video_filter(user_id: UUID) -> ColumnElement[bool]:
     return (Video.coach_id == user_id) | (is_shared & build_playable_filter())
 
 
+async def find_locked_video_ids(
+    session: AsyncSession, user_id: UUID, video_ids: Collection[UUID]
+) -> set[UUID]:
+    """Return those of `video_ids` that are playable, but not for the user."""
+    is_locked = build_playable_filter() & ~build_openable_video_filter(user_id)
+    return set(await session.scalars(select(Video.id).where(Video.id.in_(video_ids), is_locked)))
+
+
 async def load_openable_video(session: AsyncSession, user_id: UUID, video_id: UUID) -> Video:
     """Load a video with its media. Raise 403 for a former subscriber, and 404 for anyone else."""
     video = await session.scalar(

@@ -77,6 +77,33 @@ class AccessGrantedContent(ApiModel):
     kind: Literal["access_granted"] = "access_granted"
 
 
+class ChallengePostedContent(ApiModel):
+    kind: Literal["challenge_posted"] = "challenge_posted"
+    challenge_id: UUID
+    title: str
+
+
+class ChallengeEntryRemovedContent(ApiModel):
+    kind: Literal["challenge_entry_removed"] = "challenge_entry_removed"
+    challenge_id: UUID
+    title: str
+
+
+class NotifiedThread(ApiModel):
+    """Holds no text of the post, because a notification outlasts its reader's access."""
+
+    coach_id: UUID
+    post_id: UUID
+
+
+class PostMentionedContent(NotifiedThread):
+    kind: Literal["post_mentioned"] = "post_mentioned"
+
+
+class PostRepliedContent(NotifiedThread):
+    kind: Literal["post_replied"] = "post_replied"
+
+
 class FocusAssignedContent(ApiModel):
     kind: Literal["focus_assigned"] = "focus_assigned"
     area: str
@@ -103,6 +130,10 @@ NotificationContent = (
     AccessGrantedContent
     | AccessRequestedContent
     | BookingRemovedContent
+    | ChallengeEntryRemovedContent
+    | ChallengePostedContent
+    | PostMentionedContent
+    | PostRepliedContent
     | ClassCancelledContent
     | ClassChangedContent
     | MemberJoinedContent

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Uuid, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_utc_now
@@ -41,7 +41,7 @@ def build_access_filter(user_id: UUID, coach_id: SQLColumnExpression[UUID]) -> C
 
 
 async def require_access(session: AsyncSession, user_id: UUID, coach_id: UUID) -> None:
-    if not await session.scalar(select(build_access_filter(user_id, literal(coach_id)))):
+    if not await session.scalar(select(build_access_filter(user_id, literal(coach_id, Uuid())))):
         raise SubscriptionRequiredError(coach_id)
 
 

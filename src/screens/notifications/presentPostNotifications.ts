@@ -1,0 +1,25 @@
+import type { PostMentionedContent, PostRepliedContent } from '@/api/generated';
+
+import type { Presentation, PresenterContext } from './presentation';
+
+export function presentPostMentioned(
+  { coachId }: PostMentionedContent,
+  { t, navigation, actor }: PresenterContext,
+): Presentation {
+  return {
+    icon: 'at',
+    title: t('discussion.mentionedNotification', { name: actor?.displayName }),
+    openSubject: () => navigation.navigate('CoachClassroom', { coachId }),
+  };
+}
+
+export function presentPostReplied(
+  { coachId }: PostRepliedContent,
+  { t, navigation, actor }: PresenterContext,
+): Presentation {
+  return {
+    icon: 'chatbubble',
+    title: t('discussion.repliedNotification', { name: actor?.displayName }),
+    openSubject: () => navigation.navigate('CoachClassroom', { coachId }),
+  };
+}
