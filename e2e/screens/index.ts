@@ -3,6 +3,7 @@ import { screens as assistant } from './assistant';
 import { screens as chat } from './chat';
 import { screens as classroom } from './classroom';
 import { screens as coaching } from './coaching';
+import { screens as library } from './library';
 import { screens as schedule } from './schedule';
 import { screens as training } from './training';
 
@@ -11,6 +12,7 @@ export const SCREENS_BY_AREA = {
   assistant,
   classroom,
   chat,
+  library,
   schedule,
   coaching,
   training,

@@ -8,20 +8,23 @@ interface OptionalSelectProps<Value> {
   label: string;
   /** The label of the choice that sets `value` to null. */
   emptyLabel: string;
+  /** Must not include 0, which stands for no value. */
   options: Value[];
   getOptionLabel: (option: Value) => string;
   value: Value | null;
   onChange: (value: Value | null) => void;
+  errorMessage?: string;
 }
 
 /** A field that chooses one of `options` in a sheet, or none. */
-export function OptionalSelect<Value extends string>({
+export function OptionalSelect<Value extends string | number>({
   label,
   emptyLabel,
   options,
   getOptionLabel,
   value,
   onChange,
+  errorMessage,
 }: OptionalSelectProps<Value>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -34,6 +37,7 @@ export function OptionalSelect<Value extends string>({
       <SelectField
         label={label}
         valueLabel={getLabel(value ?? NO_VALUE)}
+        errorMessage={errorMessage}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

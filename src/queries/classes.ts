@@ -28,6 +28,8 @@ import { addDays, DAYS_PER_WEEK, getWeekStart, type IsoDate } from '@/lib/dates'
 
 import type { ApiMutation } from './types';
 
+const MAX_RANGE_DAYS = 93;
+
 const meta = { invalidates: ['schedule'] };
 
 function getWeekRange(date: IsoDate): ListClassesData['query'] {
@@ -48,6 +50,15 @@ export function useDayClasses(date: IsoDate): UseQueryResult<ClassResponse[]> {
   return useQuery({
     ...listClassesOptions({ query: getWeekRange(date) }),
     select: (week) => week.items.filter((classSession) => classSession.date === date),
+  });
+}
+
+/** Returns the classes from `startDate` on, for the longest range that the server allows. */
+export function useClassesFrom(startDate: IsoDate): UseQueryResult<ClassResponse[]> {
+  return useQuery({
+    ...listClassesOptions({ query: { startDate, endDate: addDays(startDate, MAX_RANGE_DAYS) } }),
+    select: (list) => list.items,
+    meta: { storage: 'never' },
   });
 }
 

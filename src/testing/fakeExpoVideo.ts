@@ -26,6 +26,11 @@ export class FakeVideoPlayer {
     this.playing = true;
   }
 
+  replay() {
+    this.currentTime = 0;
+    this.playing = true;
+  }
+
   pause() {
     this.playing = false;
   }

@@ -1,4 +1,4 @@
-import type { ClassType, RollResult } from '@/api/generated';
+import type { ClassType, GamePhase, RollResult } from '@/api/generated';
 
 import type { ColorName } from './colors';
 
@@ -8,6 +8,13 @@ export const classTypeColors: Record<ClassType, ColorName> = {
   open_mat: 'success',
   kids: 'xp',
   competition: 'danger',
+};
+
+export const gamePhaseColors: Record<GamePhase, ColorName> = {
+  warmup: 'success',
+  drill: 'accent',
+  positional: 'violet',
+  live: 'danger',
 };
 
 export const rollResultColors: Record<RollResult, ColorName> = {

@@ -11,6 +11,13 @@ const semiBold = { fontFamily: 'Inter_600SemiBold' } as const;
 const condensed = { fontFamily: 'Oswald_600SemiBold', textTransform: 'uppercase' } as const;
 
 export const typography = {
+  countdown: {
+    ...semiBold,
+    fontSize: 68,
+    lineHeight: 78,
+    letterSpacing: -2,
+    fontVariant: ['tabular-nums'],
+  },
   display: { ...semiBold, fontSize: 46, lineHeight: 54, letterSpacing: -1 },
   title: { ...semiBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   heading: { ...semiBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },

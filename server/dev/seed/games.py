@@ -15,6 +15,8 @@ from underhook.features.games.partners import link_partner
 from underhook.features.games.schemas import CreateGameRequest
 from underhook.features.games.service import create_game
 from underhook.features.planning.rules import Candidate, Planner
+from underhook.features.planning.schemas import PlanSettingsRequest
+from underhook.features.planning.service import fill_week
 from underhook.features.schedule.class_games import replace_class_games
 from underhook.features.schedule.models import DEFAULT_GAMES_TARGET, ClassSession, ClassType
 from underhook.features.schedule.timetable import CLASS_ORDER
@@ -32,6 +34,7 @@ WEEKLY_FOCUSES = [
     System.SIDE_CONTROL,
     System.STANDING,
 ]
+DRAFT_GAME_COUNT = 5
 LOG_LINK_PERIOD = timedelta(days=7)
 
 
@@ -43,7 +46,7 @@ async def create_games(session: AsyncSession, coach: User, catalog_key: str) -> 
 async def plan_classes(
     session: AsyncSession, seed: SeedGym, games: list[Game]
 ) -> dict[UUID, list[UUID]]:
-    """Give games to the taught classes up to next Monday. The rest of next week is unplanned."""
+    """Give games to the taught classes up to next Monday."""
     week_start = get_week_start(seed.today)
     classes = await session.scalars(
         select(ClassSession)
@@ -95,3 +98,7 @@ async def seed_games(session: AsyncSession, seed: SeedGym) -> None:
     await create_games(session, seed.partner_coach, "partner_games")
     await link_partner(session, seed.coach.id, seed.partner_coach.id)
     await link_logs(session, seed, await plan_classes(session, seed, games))
+
+    next_week_start = get_week_start(seed.today) + timedelta(weeks=1)
+    settings = PlanSettingsRequest(systems=WEEKLY_FOCUSES[:1], games_per_class=DRAFT_GAME_COUNT)
+    await fill_week(session, seed.build_member(seed.coach), next_week_start, settings)

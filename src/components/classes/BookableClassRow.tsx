@@ -44,7 +44,8 @@ export function BookableClassRow({
       ? t('classes.full')
       : t('classes.spotsLeft', { count: countFreeSpots(classSession) });
     if (!isMoved(classSession)) {
-      return { subtitle: spots };
+      const count = classSession.games.length;
+      return { subtitle: count > 0 ? `${spots} · ${t('games.count', { count })}` : spots };
     }
     const move = t('classes.movedFrom', {
       time: formatter.formatTime(classSession.seriesStartTime),

@@ -17,7 +17,7 @@ interface CoachClassRowProps extends Partial<
 
 /** A class with its booking counts. By default it opens the day roster. */
 export function CoachClassRow({ classSession, ...rowProps }: CoachClassRowProps): ReactNode {
-  const { id, date, bookedCount, waitlistCount, capacity, seriesStartTime } = classSession;
+  const { id, date, bookedCount, waitlistCount, capacity, seriesStartTime, games } = classSession;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -26,6 +26,7 @@ export function CoachClassRow({ classSession, ...rowProps }: CoachClassRowProps)
     phase === 'inProgress' && t('classes.inProgress'),
     t('classes.bookedOfCapacity', { bookedCount, capacity }),
     phase === 'upcoming' && waitlistCount > 0 && t('classes.waitingCount', { waitlistCount }),
+    games.length > 0 && t('games.count', { count: games.length }),
     isMoved(classSession) &&
       t('classes.movedFrom', { time: formatter.formatTime(seriesStartTime) }),
   ];

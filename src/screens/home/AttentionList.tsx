@@ -39,6 +39,7 @@ export function AttentionList({ dashboard }: { dashboard: DashboardResponse }): 
             leading={<IconTile name="trending-down" color="danger" />}
             title={t('dashboard.topStruggle', { system: t(`systems.${topStruggle.system}`) })}
             subtitle={t('dashboard.topStruggleHint', { count: topStruggle.studentCount })}
+            onPress={() => navigation.navigate('PlanWeek', { focus: topStruggle.system })}
           />
         )}
       </ListCard>

@@ -12,6 +12,12 @@ export function GymShortcuts(): ReactNode {
   const unansweredCount = useDashboard().data?.unansweredCheckInCount;
   const shortcuts: Shortcut[] = [
     {
+      icon: 'color-wand-outline',
+      label: t('planning.shortcut'),
+      onPress: () => navigate('PlanWeek'),
+    },
+    { icon: 'library-outline', label: t('library.title'), onPress: () => navigate('Library') },
+    {
       icon: 'trophy-outline',
       label: t('leaderboard.title'),
       onPress: () => navigate('Leaderboard'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse, ReservationResponse } from '@/api/generated';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
+import { ClassGameList } from '@/components/games/ClassGameList';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import {
@@ -74,6 +75,7 @@ function ClassDetail({ classSession }: { classSession: ClassResponse }): ReactNo
       {phase === 'upcoming' && role === 'parent' && (
         <ChildReservations classSession={classSession} />
       )}
+      <ClassGameList classSession={classSession} />
     </>
   );
 }

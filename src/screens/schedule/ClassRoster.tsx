@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ClassRosterResponse, RosterEntryResponse } from '@/api/generated';
+import { ClassGameActions } from '@/components/games/ClassGameList';
 import {
   Button,
   EmptyState,
@@ -109,6 +110,7 @@ export function ClassRoster({ roster }: ClassRosterProps): ReactNode {
 
   return (
     <FadeIn style={styles.roster}>
+      <ClassGameActions classSession={classSession} />
       {isAttendanceOpen && <AttendanceActions roster={roster} />}
       {booked.length > 0 ? (
         <>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GameRow } from '@/components/games/GameRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { SyncBadge } from '@/components/SyncBadge';
@@ -77,6 +78,20 @@ function RollList({ rolls }: Pick<TrainingLog, 'rolls'>): ReactNode {
   );
 }
 
+function GameList({ games }: Pick<TrainingLog, 'games'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('games.played')} />
+      <ListCard>
+        {games.map((game) => (
+          <GameRow key={game.id} game={game} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
 function NotesCard({ log: { wentWell, struggledWith, notes } }: { log: TrainingLog }): ReactNode {
   const { t } = useTranslation();
   const isEmpty = wentWell.length === 0 && struggledWith.length === 0 && notes === '';
@@ -116,6 +131,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
               <SummaryCard log={log} />
               <NotesCard log={log} />
               {log.rolls.length > 0 && <RollList rolls={log.rolls} />}
+              {log.games.length > 0 && <GameList games={log.games} />}
               {!route.params.isReadOnly && (
                 <>
                   <SectionHeader title={t('feedback.title')} />

@@ -31,6 +31,7 @@ import {
   type TagField,
   toLogContent,
 } from './formValues';
+import { GamesPicker } from './GamesPicker';
 import { RollsEditor } from './RollsEditor';
 
 const LIMITS = TrainingLogRequestSchema.properties;
@@ -56,6 +57,7 @@ export function SessionForm({
   const { t } = useTranslation();
   const { control, handleSubmit } = form;
   const recentLogs = useTrainingLogs().data ?? [];
+  const classId = useWatch({ control, name: 'classId' });
   const rollCount = useWatch({ control, name: 'rolls', compute: (rolls) => rolls.length });
 
   function changeDate(date: IsoDate | null): void {
@@ -112,6 +114,13 @@ export function SessionForm({
           )}
         />
         <RollsEditor control={control} recentPartners={listRecentPartners(recentLogs)} />
+        <Controller
+          control={control}
+          name="games"
+          render={({ field }) => (
+            <GamesPicker key={classId} value={field.value} onChange={field.onChange} />
+          )}
+        />
         {TAG_FIELDS.map((name) => (
           <Controller
             key={name}

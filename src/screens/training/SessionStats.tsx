@@ -11,6 +11,7 @@ export function SessionStats({ log }: { log: TrainingLog }): ReactNode {
       stats={[
         { value: log.durationMin, label: t('training.minuteLabel', { count: log.durationMin }) },
         { value: log.rolls.length, label: t('training.rollLabel', { count: log.rolls.length }) },
+        { value: log.games.length, label: t('games.countLabel', { count: log.games.length }) },
       ]}
     />
   );

@@ -68,13 +68,20 @@ export function toClassValues(classSession: ClassResponse): Partial<SessionFormV
   };
 }
 
-/** Links the log to `classSession` and takes its duration, or removes the link for null. */
+/** Links the log to `classSession` with its duration and games, or removes the link for null. */
 export function setFormClass(
-  { setValue }: UseFormReturn<SessionFormValues>,
+  { getValues, setValue }: UseFormReturn<SessionFormValues>,
   classSession: ClassResponse | null,
 ): void {
   const options = { shouldDirty: true };
-  setValue('classId', classSession?.id ?? null, options);
+  const previousClassId = getValues('classId');
+  const classId = classSession?.id ?? null;
+  const classGames = classSession?.games ?? [];
+  // Games that were picked without a class stay, unless the new class has its own.
+  if (classId !== previousClassId && (previousClassId !== null || classGames.length > 0)) {
+    setValue('games', classGames, options);
+  }
+  setValue('classId', classId, options);
   setValue('className', classSession?.name ?? null, options);
   if (classSession) {
     setValue('durationMin', classSession.durationMin, { ...options, shouldValidate: true });

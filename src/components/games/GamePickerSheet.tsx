@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GamePhase, GameSummary, System } from '@/api/generated';
+import { PhaseFilter, SystemFilter } from '@/components/FilterChips';
+import {
+  Column,
+  EmptyState,
+  ListCard,
+  ListRow,
+  LoadMoreButton,
+  QueryView,
+  SearchField,
+  SelectionMark,
+  Sheet,
+} from '@/components/ui';
+import { useGames } from '@/queries/games';
+import { gamePhaseColors } from '@/theme';
+
+export interface GamePickerSheetProps {
+  title: string;
+  subtitle?: string;
+  role: 'checkbox' | 'radio';
+  /** Lists this partner's games instead of the gym's. */
+  partnerId?: string;
+  excludedSystem?: System;
+  excludedIds?: string[];
+  selectedIds: string[];
+  onToggle: (game: GameSummary) => void;
+  footer: ReactNode;
+  onClose: () => void;
+}
+
+export function GamePickerSheet({
+  role,
+  partnerId,
+  excludedSystem,
+  excludedIds = [],
+  selectedIds,
+  onToggle,
+  ...sheetProps
+}: GamePickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [system, setSystem] = useState<System>();
+  const [phase, setPhase] = useState<GamePhase>();
+  const gamesQuery = useGames({ search, system, phase, partnerId, excludedSystem });
+  const isFiltered = Boolean(search || system || phase);
+
+  function renderGames(loadedGames: GameSummary[]): ReactNode {
+    const games = loadedGames.filter((game) => !excludedIds.includes(game.id));
+    if (games.length === 0) {
+      return (
+        <EmptyState
+          compact
+          icon="dice-outline"
+          title={t(isFiltered ? 'library.noMatchesTitle' : 'games.noChoicesTitle')}
+          message={t(isFiltered ? 'library.noMatchesMessage' : 'games.noChoicesMessage')}
+        />
+      );
+    }
+    return (
+      <ListCard>
+        {games.map((game) => (
+          <ListRow
+            key={game.id}
+            role={role}
+            aria-checked={selectedIds.includes(game.id)}
+            title={game.title}
+            subtitle={`${t(`phases.${game.phase}`)} · ${t(`systems.${game.system}`)}`}
+            subtitleColor={gamePhaseColors[game.phase]}
+            trailing={<SelectionMark isSelected={selectedIds.includes(game.id)} />}
+            onPress={() => onToggle(game)}
+          />
+        ))}
+      </ListCard>
+    );
+  }
+
+  return (
+    <Sheet {...sheetProps} fullHeight>
+      <SearchField label={t('games.search')} onSearch={setSearch} />
+      <Column>
+        <SystemFilter excludedSystem={excludedSystem} value={system} onChange={setSystem} />
+        <PhaseFilter value={phase} onChange={setPhase} />
+      </Column>
+      <QueryView compact query={gamesQuery}>
+        {renderGames}
+      </QueryView>
+      <LoadMoreButton query={gamesQuery} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GamePhase, GameResponse } from '@/api/generated';
+import { describeGame } from '@/components/games/gameLabels';
+import { Card, Chevron, Column, type IconName, IconTile, Row, Text } from '@/components/ui';
+import { gamePhaseColors } from '@/theme';
+
+const PHASE_ICONS: Record<GamePhase, IconName> = {
+  warmup: 'walk',
+  drill: 'repeat',
+  positional: 'locate',
+  live: 'flame',
+};
+
+export function GameCard({ game }: { game: GameResponse }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const color = gamePhaseColors[game.phase];
+  return (
+    <Card onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}>
+      <Row gap="md">
+        <IconTile name={PHASE_ICONS[game.phase]} color={color} />
+        <Column flex gap="xxs">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {game.title}
+          </Text>
+          <Text variant="secondary" color={color}>
+            {`${describeGame(t, game)} · ${t(`systems.${game.system}`)}`}
+          </Text>
+          <Text variant="secondary" color="muted" numberOfLines={1}>
+            {game.startPosition || game.winConditions[0]}
+          </Text>
+        </Column>
+        <Chevron />
+      </Row>
+    </Card>
+  );
+}
