@@ -27,6 +27,7 @@ function matchesLogFilter(log: TrainingLog, filter: LogFilter = {}): boolean {
     log.className,
     log.notes,
     ...log.rolls.flatMap((roll) => [roll.partner, roll.notes]),
+    ...log.games.map((game) => game.title),
   ];
   const hasMatchingTag = [...log.wentWell, ...log.struggledWith].some((system) =>
     filter.searchSystems?.includes(system),

@@ -15,7 +15,7 @@ export const planning = {
   discard: 'Discard draft',
   discardMessage: 'Your classes keep the games that they have now.',
   discardTitle: 'Discard this draft?',
-  draftNotice: 'This is a draft. Students see it after you commit.',
+  draftNotice: 'Only you can see this draft.',
   edit: 'Edit this week',
   emptySlot: 'Empty slot',
   emptySlotHint: 'Leave it open or choose a game',

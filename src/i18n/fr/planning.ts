@@ -15,7 +15,7 @@ export const planning = {
   discard: 'Supprimer le brouillon',
   discardMessage: 'Vos cours gardent leurs jeux actuels.',
   discardTitle: 'Supprimer ce brouillon?',
-  draftNotice: 'Les élèves verront ce brouillon une fois appliqué.',
+  draftNotice: 'Brouillon privé',
   edit: 'Modifier cette semaine',
   emptySlot: 'Place libre',
   emptySlotHint: 'Laissez-la libre ou choisissez un jeu',

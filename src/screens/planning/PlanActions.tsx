@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseApiError } from '@/api/ApiError';
 import type { PlanSettings, WeekPlanResponse } from '@/api/generated';
 import { Button, ConfirmSheet, ErrorNotice, Notice } from '@/components/ui';
 import type { IsoDate } from '@/lib/dates';
@@ -50,14 +51,16 @@ export function PlanFooter({ plan, settings }: PlanFooterProps): ReactNode {
           icon="refresh"
           label={t('planning.refresh')}
           isBusy={refreshPlan.isPending}
-          onPress={() => refreshPlan.mutate({ path }, { onSuccess: commitPlan.reset })}
+          onPress={() => refreshPlan.mutate({ path })}
         />
       </>
     );
   }
+  // The branch above reports plan_outdated for as long as it applies.
+  const isErrorResolved = parseApiError(commitPlan.error).code === 'plan_outdated';
   return (
     <>
-      <ErrorNotice error={commitPlan.error} />
+      {!isErrorResolved && <ErrorNotice error={commitPlan.error} />}
       <Button
         label={t('planning.commit', { count })}
         isBusy={commitPlan.isPending}

@@ -8,6 +8,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  Divider,
   ErrorNotice,
   Field,
   Notice,
@@ -111,6 +112,7 @@ export function PlanSettingsSheet({
 
   const footer = (
     <>
+      <Divider />
       {isValid ? (
         <PhaseCounts settings={settings} />
       ) : (

@@ -88,9 +88,10 @@ export function setFormClass(
   }
 }
 
-/** Returns the values of a draft. Moving it to another `date` removes its class. */
+/** Returns the values of a draft. Moving it to another `date` removes its class and its games. */
 export function toDraftValues(draft: LogContent, date = draft.date): SessionFormValues {
-  return toFormValues({ ...draft, date, classId: date === draft.date ? draft.classId : null });
+  const losesClass = draft.classId !== null && date !== draft.date;
+  return toFormValues({ ...draft, date, ...(losesClass && { classId: null, games: [] }) });
 }
 
 /** Lists distinct partner names in their most recent spelling. `logs` is newest first. */
