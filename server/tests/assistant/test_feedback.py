@@ -3,6 +3,7 @@ from datetime import timedelta
 from tests.support.assistant import set_consent
 from tests.support.classroom import create_item, create_video
 from tests.support.coaching import post_focus
+from tests.support.games import create_game
 from tests.support.training import save_log
 from underhook.core.services import LanguageModelError
 from underhook.features.feedback.advice import GENERATE_ADVICE_JOB
@@ -39,6 +40,14 @@ async def test_feedback_points_to_material_for_the_struggle_and_the_focus(coach,
         ("struggle", "mount", [mount_video["id"]]),
         ("focus", "turtle", [turtle_video["id"]]),
     ]
+
+
+async def test_feedback_points_to_a_game_of_the_coach(coach, student):
+    game = await create_game(coach, system="mount")
+
+    log = await save_log(student, struggledWith=["mount"])
+
+    assert await list_recommendations(student, log) == [("struggle", "mount", [game["id"]])]
 
 
 async def test_log_without_struggle_or_focus_builds_on_what_went_well(student):

@@ -39,7 +39,14 @@ class RankRequest(ApiModel):
     stripes: StripeCount
 
 
+class SetupResponse(ApiModel):
+    has_class: bool
+    has_game: bool
+    has_video: bool
+
+
 class DashboardResponse(ApiModel):
+    setup: SetupResponse
     student_count: int
     inactive_count: int
     unanswered_check_in_count: int

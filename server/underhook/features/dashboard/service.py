@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_local_date
@@ -16,12 +16,16 @@ from underhook.features.dashboard.schemas import (
     DashboardResponse,
     RankRequest,
     RosterSort,
+    SetupResponse,
     StudentDetailResponse,
 )
 from underhook.features.focus.service import list_focus_history
+from underhook.features.games.models import Game
+from underhook.features.library.models import Video
 from underhook.features.notifications.contents import RankChangedContent
 from underhook.features.notifications.service import notify_users
 from underhook.features.progress.service import get_progress, list_skills
+from underhook.features.schedule.models import ClassSession
 from underhook.features.training.models import TrainingLog
 from underhook.features.training.struggles import find_top_struggle
 
@@ -29,6 +33,17 @@ RECENT_STUDENTS_PAGE = PageRequest(cursor=None, limit=6)
 INACTIVE_PREVIEW_COUNT = 3
 # Bounds the work for a large gym, where these logs cover only the last few days.
 STRUGGLE_LOG_COUNT = 200
+
+
+async def get_setup(session: AsyncSession, coach: Member) -> SetupResponse:
+    result = await session.execute(
+        select(
+            exists().where(ClassSession.gym_id == coach.gym_id).label("has_class"),
+            exists().where(Game.owner_coach_id == coach.id).label("has_game"),
+            exists().where(Video.coach_id == coach.id).label("has_video"),
+        )
+    )
+    return SetupResponse.model_validate(result.one())
 
 
 async def get_dashboard(session: AsyncSession, coach: Member) -> DashboardResponse:
@@ -56,6 +71,7 @@ async def get_dashboard(session: AsyncSession, coach: Member) -> DashboardRespon
         .limit(STRUGGLE_LOG_COUNT)
     )
     return DashboardResponse(
+        setup=await get_setup(session, coach),
         student_count=student_count,
         inactive_count=inactive_count,
         unanswered_check_in_count=await count_unanswered_check_ins(session, coach),

@@ -1,11 +1,15 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.settings import Settings
+from underhook.features.games.models import Game
+from underhook.features.games.schemas import GameSummary
 from underhook.features.library.summaries import load_video_summaries
-from underhook.features.materials.schemas import MaterialResponse, VideoMaterial
+from underhook.features.materials.schemas import GameMaterial, MaterialResponse, VideoMaterial
+from underhook.features.materials.search import build_recommendable_game_filter
 
 
 async def load_material_cards(
@@ -13,7 +17,11 @@ async def load_material_cards(
 ) -> dict[UUID, MaterialResponse]:
     """Load cards by id, omitting the materials that the user may not open now."""
     videos = await load_video_summaries(session, settings, user_id, material_ids)
+    games = await session.scalars(
+        select(Game).where(Game.id.in_(material_ids), build_recommendable_game_filter(user_id))
+    )
     cards: list[MaterialResponse] = [
         *(VideoMaterial(id=video.id, video=video) for video in videos.values()),
+        *(GameMaterial(id=game.id, game=GameSummary.model_validate(game)) for game in games),
     ]
     return {card.id: card for card in cards}

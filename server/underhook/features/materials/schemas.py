@@ -2,6 +2,7 @@ from typing import Literal
 from uuid import UUID
 
 from underhook.core.schemas import ApiModel
+from underhook.features.games.schemas import GameSummary
 from underhook.features.library.schemas import VideoSummary
 
 
@@ -11,7 +12,13 @@ class VideoMaterial(ApiModel):
     video: VideoSummary
 
 
-MaterialResponse = VideoMaterial
+class GameMaterial(ApiModel):
+    type: Literal["game"] = "game"
+    id: UUID
+    game: GameSummary
+
+
+MaterialResponse = VideoMaterial | GameMaterial
 
 
 class MaterialListResponse(ApiModel):

@@ -7,12 +7,28 @@ from dataclasses import dataclass
 from functools import reduce
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, Subquery, cast, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    Subquery,
+    Text,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.enums import System
 from underhook.core.text import normalize_search_text
-from underhook.features.library.access import build_openable_video_filter, build_playable_filter
+from underhook.features.games.models import Game
+from underhook.features.library.access import (
+    build_openable_video_filter,
+    build_playable_filter,
+    select_gym_coach_id,
+)
 from underhook.features.library.models import Video
 
 KEYWORD_PATTERN = re.compile(r"\w{3,}")
@@ -30,6 +46,10 @@ class Material:
     system: System | None
 
 
+def build_recommendable_game_filter(user_id: UUID) -> ColumnElement[bool]:
+    return (Game.owner_coach_id == select_gym_coach_id(user_id)) & ~Game.is_archived
+
+
 def select_openable_materials(user_id: UUID) -> Subquery:
     videos = select(
         Video.id,
@@ -40,7 +60,16 @@ def select_openable_materials(user_id: UUID) -> Subquery:
         Video.search_text,
         Video.created_at,
     ).where(build_openable_video_filter(user_id), build_playable_filter())
-    return union_all(videos).subquery()
+    games = select(
+        Game.id,
+        literal("game"),
+        Game.title,
+        Game.description,
+        Game.system,
+        cast(Game.search_vector, Text),
+        Game.created_at,
+    ).where(build_recommendable_game_filter(user_id))
+    return union_all(videos, games).subquery()
 
 
 def select_material_columns(materials: Subquery) -> Select[UUID, str, str, str, System | None]:
