@@ -1,8 +1,4 @@
-import email
-import email.policy
-
 import pytest
-from aiosmtpd.controller import Controller
 
 from tests.support.network import find_free_port
 from underhook.adapters.smtp_mailer import SmtpMailer, SmtpSettings
@@ -11,25 +7,6 @@ from underhook.core.services import MailDeliveryError
 from underhook.features.accounts.sign_in_mail import build_sign_in_mail
 
 MAIL = build_sign_in_mail("ana@example.com", "004217", Locale.FR_CA)
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802  (aiosmtpd hook name)
-        self.messages.append(
-            email.message_from_bytes(envelope.content, policy=email.policy.default)
-        )
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 def create_mailer(port, security="none"):

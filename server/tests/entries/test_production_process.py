@@ -98,7 +98,8 @@ async def test_restored_backup_streams_its_video(coach, restored_app):
     client = Api(ASGITransport(restored_app)).create_client()
     client.headers = coach.headers
     [video] = await client.get_items("/videos")
+    stream = await client.get_json(f"/videos/{video['id']}/stream")
 
-    response = await client.get(video["media"]["streamUrl"])
+    response = await client.get(stream["url"])
 
     assert response.text.startswith("#EXTM3U")

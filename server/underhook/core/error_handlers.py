@@ -1,10 +1,9 @@
 """Conversion of every exception to the `{code, message, fieldErrors}` body."""
 
-from asyncpg import CannotConnectNowError, PostgresConnectionError, TooManyConnectionsError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -15,19 +14,11 @@ ERROR_CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
-CONNECTION_ERRORS = (
-    OSError,
-    CannotConnectNowError,
-    PoolTimeoutError,
-    PostgresConnectionError,
-    TooManyConnectionsError,
-)
 
 
 def is_connection_error(error: Exception) -> bool:
-    if isinstance(error, DBAPIError):
-        return error.connection_invalidated
-    return isinstance(error, CONNECTION_ERRORS)
+    is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
+    return is_disconnect or isinstance(error, OSError | OperationalError | PoolTimeoutError)
 
 
 def convert_to_api_error(error: Exception) -> ApiError:

@@ -9,13 +9,15 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
 INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
 )
+# Half of an emoji that was cut in two. UTF-8 cannot encode it.
+LONE_SURROGATES = re.compile(r"[\ud800-\udfff]")
 ACCENTS_AND_QUOTES = re.compile(r"[\u0300-\u036f\ufe0f'‘’ʼ`\"“”«»]")
 DASHES = re.compile(r"[-\u2010-\u2015\u2212]")
 UNDECOMPOSED_LETTERS = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d", "ı": "i"})
 
 
 def clean_multiline_text(text: str) -> str:
-    visible_text = INVISIBLE_CHARACTERS.sub("", text)
+    visible_text = LONE_SURROGATES.sub("", INVISIBLE_CHARACTERS.sub("", text))
     return "\n".join(unicodedata.normalize("NFC", visible_text).splitlines()).strip()
 
 
