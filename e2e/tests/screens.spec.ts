@@ -14,7 +14,7 @@ import { expect, test } from '../support/test';
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], preload: false })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -2,6 +2,7 @@ import pytest
 import time_machine
 from httpx import ASGITransport
 from hypothesis import settings as hypothesis_settings
+from passlib.hash import pbkdf2_sha256
 
 from dev.app import create_dev_app
 from dev.databases import drop_database, recreate_database
@@ -18,6 +19,8 @@ DEFAULT_NOW = "2027-01-13T22:20:00+00:00"
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
 configure_console_logs()
+# Every test signs users in, and full-strength hashing would take half of the suite's time.
+pbkdf2_sha256.default_rounds = 1
 
 
 @pytest.fixture(scope="session")

@@ -3,9 +3,13 @@ import type { ReactNode } from 'react';
 import { VideoRow } from '@/components/media/VideoRow';
 import type { Material } from '@/queries/materials';
 
+import { GameMaterialRow } from './GameMaterialRow';
+
 /** A row that opens one of the coach's videos, games or path steps. */
 export function MaterialRow({ material }: { material: Material }): ReactNode {
   switch (material.type) {
+    case 'game':
+      return <GameMaterialRow game={material.game} />;
     case 'video':
       return <VideoRow size="small" video={material.video} />;
   }

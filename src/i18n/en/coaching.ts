@@ -11,6 +11,17 @@ export const dashboard = {
   unanswered_other: '{{count}} check-ins to answer',
 };
 
+export const setup = {
+  hide: 'Hide',
+  hints: {
+    class: 'So that members can book',
+    game: 'To plan your classes from',
+    video: 'For feedback, paths and your Classroom',
+  },
+  steps: { class: 'Set up your timetable', game: 'Write a game', video: 'Share a video' },
+  title: 'Get your gym going',
+};
+
 export const attendance = {
   emptyMessage: 'Classes appear here once the coach marks who was there.',
   emptyTitle: 'No attendance yet',

@@ -11,6 +11,17 @@ export const dashboard = {
   unanswered_other: '{{count}} suivis sans réponse',
 };
 
+export const setup = {
+  hide: 'Masquer',
+  hints: {
+    class: 'Pour que vos membres réservent',
+    game: 'Pour planifier vos cours',
+    video: 'Pour les conseils, les parcours et votre Académie',
+  },
+  steps: { class: 'Préparez votre horaire', game: 'Rédigez un jeu', video: 'Partagez une vidéo' },
+  title: 'Lancez votre club',
+};
+
 export const attendance = {
   emptyMessage: 'Les cours s’affichent ici une fois les présences prises par le coach.',
   emptyTitle: 'Aucune présence',
