@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { ApiRefusal, NETWORK_ERROR, respondTo } from '@/testing/fakeApi';
-import { buildMe } from '@/testing/fixtures';
+import { buildLog, buildMe } from '@/testing/fixtures';
 import { advanceTime, pressControl, renderApp, typeText } from '@/testing/renderApp';
 
 async function queueLogAsAlex(uploadResponse) {
@@ -43,7 +43,7 @@ describe('with a queued log', () => {
       respondTo('POST /auth/sign-out', NETWORK_ERROR);
       await screen.findByText('Sign out of Underhook?');
       await pressControl('Sign out');
-      upload = respondTo('PUT /training-logs/*', ({ body }) => body);
+      upload = respondTo('PUT /training-logs/*', ({ body }) => buildLog(body));
     });
 
     test('the cached server data is removed', async () => {
@@ -69,7 +69,7 @@ describe('with a queued log', () => {
 
 test('a log refused with 401 syncs after signing in again', async () => {
   await queueLogAsAlex(new ApiRefusal(401, 'unauthenticated'));
-  const upload = respondTo('PUT /training-logs/*', ({ body }) => body);
+  const upload = respondTo('PUT /training-logs/*', ({ body }) => buildLog(body));
 
   await signInAs('alex');
 

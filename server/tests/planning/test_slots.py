@@ -1,7 +1,13 @@
 import pytest
 
 from tests.support.api import parse_error, parse_json
-from tests.support.games import add_to_classes, create_game, create_games, set_archived
+from tests.support.games import (
+    add_to_classes,
+    create_game,
+    create_games,
+    create_partner,
+    set_archived,
+)
 from tests.support.planning import (
     PLAN_PATH,
     add_planned_game,
@@ -89,6 +95,18 @@ async def test_excluded_leg_entanglements_cannot_be_chosen(coach, class_type, pl
     response = await add_planned_game(coach, class_session, game)
 
     assert parse_error(response) == (422, "invalid_request")
+
+
+async def test_replace_after_unlinking_uses_the_own_library(api, coach, class_session):
+    partner = await create_partner(api, coach)
+    game, _ = await create_games(coach, "A", "B")
+    await add_to_classes(coach, game, class_session)
+    await fill_plan(coach, partnerId=partner.id)
+    await partner.delete(f"/partners/{coach.id}")
+
+    plan = parse_json(await replace_planned_game(coach, class_session, game))
+
+    assert list_planned_titles(plan) == [["B"]]
 
 
 async def test_remove_empties_the_slot(coach, class_session):

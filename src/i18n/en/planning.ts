@@ -25,7 +25,7 @@ export const planning = {
   focus: 'Focus',
   gamesPerClass: 'Games per class',
   noClassesMessage: 'Move to a later week, or add classes to your schedule.',
-  noClassesTitle: 'No upcoming classes this week',
+  noClassesTitle: 'No classes to plan',
   noGamesNotice: 'No game fits this focus yet.',
   noMatch: 'No match',
   noMatchHint: 'No other game fits this focus',

@@ -25,7 +25,7 @@ export const planning = {
   focus: 'Thème',
   gamesPerClass: 'Jeux par cours',
   noClassesMessage: 'Passez à une autre semaine ou ajoutez des cours à votre horaire.',
-  noClassesTitle: 'Aucun cours à venir cette semaine',
+  noClassesTitle: 'Aucun cours à planifier',
   noGamesNotice: 'Aucun jeu ne correspond à ce thème.',
   noMatch: 'Aucun jeu trouvé',
   noMatchHint: 'Aucun autre jeu pour ce thème',

@@ -14,7 +14,7 @@ beforeEach(async () => {
     items: [buildLog({ date: '2027-01-12', durationMin: 90, attire: 'no_gi' })],
     nextCursor: null,
   });
-  upload = respondTo('PUT /training-logs/*', ({ body }) => body);
+  upload = respondTo('PUT /training-logs/*', ({ body }) => buildLog(body));
   await renderApp();
 });
 

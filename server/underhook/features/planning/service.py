@@ -60,12 +60,17 @@ async def fill_week(
     await fill_classes(session, coach, plan, week.classes)
 
 
+async def drop_unlinked_partner(session: AsyncSession, plan: WeekPlan) -> None:
+    """Select the coach's own library if the plan's partner was unlinked after the fill."""
+    if plan.partner_id and not await is_partner(session, plan.coach_id, plan.partner_id):
+        plan.partner_id = None
+
+
 async def refresh_week(session: AsyncSession, coach: Member, week_start: date) -> None:
-    """Refill only the outdated classes, from the coach's library if the partner was unlinked."""
+    """Refill only the outdated classes, and keep the edits of the others."""
     week = await load_week(session, coach, week_start, for_update=True)
     plan = week.require_draft_plan()
-    if plan.partner_id and not await is_partner(session, coach.id, plan.partner_id):
-        plan.partner_id = None
+    await drop_unlinked_partner(session, plan)
     await fill_classes(session, coach, plan, [item for item in week.classes if item.is_outdated])
 
 

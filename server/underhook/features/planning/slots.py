@@ -12,7 +12,7 @@ from underhook.features.games.access import load_plannable_game
 from underhook.features.planning.candidates import create_planner
 from underhook.features.planning.models import ClassDraft, WeekPlan
 from underhook.features.planning.rules import PHASE_INDEX, is_system_allowed
-from underhook.features.planning.service import build_draft
+from underhook.features.planning.service import build_draft, drop_unlinked_partner
 from underhook.features.planning.week import PlannedClass, load_week
 
 MAX_REPLACEMENT_HISTORY_LENGTH = 100
@@ -72,6 +72,7 @@ async def replace_game(
     game = next((game for game in planned_class.planned_games if game.id == game_id), None)
     if game is None:
         return
+    await drop_unlinked_partner(session, target.plan)
     planner = await create_planner(session, coach, target.plan)
     replacement = planner.find_replacement(
         game.phase, draft.game_ids, planned_class.class_session.type, draft.replaced_game_ids
