@@ -22,7 +22,8 @@ from underhook.features.media.conversion.tracks import (
     VideoEncoder,
 )
 
-SEGMENT_DURATION_SEC = 4
+# A player downloads whole segments before it shows a frame, so short ones make seeking faster.
+SEGMENT_DURATION_SEC = 2
 # The opening of a recording usually shows someone walking away from the camera.
 POSTER_POSITION_RATIO = 0.1
 
