@@ -23,6 +23,8 @@ class DevSettings(Settings):
     media_directory: Path = Field(
         default_factory=lambda values: get_media_directory(values["database_url"])
     )
+    operator_name: str = "Underhook Development"
+    operator_email: str = "privacy@example.com"
     port: int = 8000
 
 

@@ -1,4 +1,4 @@
-from underhook.core import health
+from underhook.core import health, operator_contact
 from underhook.features.account_data import router as account_data
 from underhook.features.accounts import router as accounts
 from underhook.features.assistant import router as assistant
@@ -12,6 +12,7 @@ from underhook.features.classroom import router as classroom
 from underhook.features.cohorts import router as cohorts
 from underhook.features.dashboard import router as dashboard
 from underhook.features.discussions import router as discussions
+from underhook.features.family import router as family
 from underhook.features.feedback import router as feedback
 from underhook.features.focus import router as focus
 from underhook.features.games import router as games
@@ -23,6 +24,7 @@ from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
 from underhook.features.model_access import router as model_access
 from underhook.features.notifications import router as notifications
+from underhook.features.parent_resources import router as parent_resources
 from underhook.features.paths import router as paths
 from underhook.features.planning import router as planning
 from underhook.features.progress import router as progress
@@ -36,6 +38,7 @@ PUBLIC_ROUTERS = [
     accounts.public_router,
     health.public_router,
     media_files.public_router,
+    operator_contact.public_router,
 ]
 
 AUTHENTICATED_ROUTERS = [
@@ -46,6 +49,8 @@ AUTHENTICATED_ROUTERS = [
     materials.router,
     model_access.router,
     children.router,
+    family.router,
+    parent_resources.router,
     classroom.router,
     classroom_editor.router,
     challenges.router,

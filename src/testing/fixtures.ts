@@ -17,6 +17,7 @@ export function buildMe(fields: Partial<MeResponse> = {}): MeResponse {
       name: 'Northside BJJ',
       timeZone: 'America/Toronto',
       ownerCoachId: 'camille',
+      showBeltProgress: true,
       inviteCode: null,
     },
     ...fields,

@@ -1,7 +1,7 @@
 from dev.seed.assistant import seed_assistant
 from dev.seed.challenges import seed_challenges
 from dev.seed.chat import seed_conversations
-from dev.seed.children import seed_children
+from dev.seed.children import seed_children, seed_parent_resources
 from dev.seed.classrooms import seed_classrooms
 from dev.seed.coaching import seed_coaching
 from dev.seed.discussions import seed_discussions
@@ -22,6 +22,7 @@ async def seed_database(context: AppContext) -> None:
         await seed_classrooms(session, context.services.media_storage, seed)
         await seed_training_logs(session, seed)
         await seed_children(session, seed)
+        await seed_parent_resources(session, seed)
         await seed_schedule(session, seed)
         await seed_games(session, seed)
         await seed_paths(session, seed)

@@ -1,14 +1,10 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
 
 from tests.support.api import parse_error
-from tests.support.children import create_child, create_parent
-
-
-@pytest.fixture
-async def parent(api, coach):
-    return await create_parent(api, coach)
+from tests.support.children import create_child, create_parent, patch_child
 
 
 async def test_new_child_is_listed_with_a_white_belt(parent):
@@ -66,3 +62,25 @@ async def test_coach_searches_only_the_children_of_their_gym(api, coach, parent)
     children = await coach.get_items("/gym/children", search="leo")
 
     assert [child["name"] for child in children] == ["Léo"]
+
+
+async def test_concurrent_requests_with_one_id_create_one_child(parent):
+    child_id = str(uuid4())
+
+    await asyncio.gather(create_child(parent, id=child_id), create_child(parent, id=child_id))
+
+    assert len(await parent.get_items("/children")) == 1
+
+
+async def test_parent_edits_name_and_age(coach, parent, child):
+    await patch_child(parent, child, name="Zoé", age=12)
+
+    [listed_child] = await coach.get_items("/gym/children", search="zoe")
+
+    assert (listed_child["name"], listed_child["age"]) == ("Zoé", 12)
+
+
+async def test_edit_by_parent_leaves_rank_unchanged(parent, child):
+    response = await patch_child(parent, child, belt="green", stripes=4)
+
+    assert (response.json()["belt"], response.json()["stripes"]) == ("white", 0)

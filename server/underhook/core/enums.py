@@ -35,3 +35,25 @@ class System(StrEnum):
     KIMURA = auto()
     CHOKES = auto()
     LEG_ENTANGLEMENTS = auto()
+
+
+class ChildBelt(StrEnum):
+    """The kids' belts, then the adult belts that children of 16 and 17 can hold."""
+
+    WHITE = auto()
+    GREY_WHITE = auto()
+    GREY = auto()
+    GREY_BLACK = auto()
+    YELLOW_WHITE = auto()
+    YELLOW = auto()
+    YELLOW_BLACK = auto()
+    ORANGE_WHITE = auto()
+    ORANGE = auto()
+    ORANGE_BLACK = auto()
+    GREEN_WHITE = auto()
+    GREEN = auto()
+    GREEN_BLACK = auto()
+    BLUE = auto()
+    PURPLE = auto()
+    BROWN = auto()
+    BLACK = auto()

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     CHALLENGE_CLOSED = auto()
     CHALLENGE_WEEK_TAKEN = auto()
     CHILD_LIMIT_REACHED = auto()
+    CHILD_TOO_YOUNG_FOR_BELT = auto()
     CLASS_FULL = auto()
     CLASS_STARTED = auto()
     FORBIDDEN = auto()

@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -21,3 +21,6 @@ class Settings(DatabaseSettings):
     token_secret: SecretStr = Field(min_length=32)
     media_directory: Path = Path(".media")
     gym_storage_quota_gb: float = Field(default=200, gt=0)
+    # Who runs this server. The Privacy and Terms screens show both.
+    operator_name: str | None = None
+    operator_email: EmailStr | None = None

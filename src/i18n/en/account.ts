@@ -78,3 +78,14 @@ export const notifications = {
   title: 'Notifications',
   unread: 'New',
 };
+
+export const gymSettings = {
+  noTimeZoneMessage: 'Try your country or the nearest large city.',
+  row: 'Name and time zone',
+  saved: 'Gym saved',
+  searchTimeZones: 'Search by city or country',
+  section: 'Your gym',
+  timeZone: 'Time zone',
+  timeZoneHint: 'Classes keep their time on the clock: a class at {{time}} stays at {{time}}.',
+  title: 'Edit gym',
+};

@@ -70,8 +70,11 @@ export const sync = {
 export const tabs = {
   assistant: 'Assistant',
   chat: 'Chat',
+  classes: 'Classes',
   classroom: 'Classroom',
+  family: 'Family',
   home: 'Home',
+  resources: 'Resources',
   schedule: 'Schedule',
   roster: 'Roster',
   training: 'Training',

@@ -7,6 +7,7 @@ export const errors: Record<ApiErrorCode, string> = {
   challenge_closed: 'That week is over, so its challenge is closed.',
   challenge_week_taken: 'That week already has a challenge. Choose another week.',
   child_limit_reached: 'This account can’t hold any more children.',
+  child_too_young_for_belt: 'A child must be at least 16 to hold an adult belt.',
   class_full: 'Class is full',
   class_started: 'This class has already started.',
   forbidden: 'Your account can’t do this.',

@@ -9,6 +9,7 @@ export * from './challenges';
 export * from './discussion';
 export * from './paths';
 export * from './errors';
+export * from './family';
 export * from './games';
 export * from './planning';
 export * from './media';

@@ -73,8 +73,11 @@ export const sync = {
 export const tabs = {
   assistant: 'Assistant',
   chat: 'Messages',
+  classes: 'Cours',
   classroom: 'Académie',
+  family: 'Famille',
   home: 'Accueil',
+  resources: 'Ressources',
   schedule: 'Horaire',
   roster: 'Élèves',
   training: 'Mes cours',

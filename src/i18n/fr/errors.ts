@@ -5,6 +5,7 @@ export const errors = {
   challenge_closed: 'Cette semaine est terminée, son défi est donc fermé.',
   challenge_week_taken: 'Cette semaine a déjà un défi. Choisissez-en une autre.',
   child_limit_reached: 'Ce compte ne peut pas accueillir d’autres enfants.',
+  child_too_young_for_belt: 'Il faut avoir au moins 16 ans pour porter une ceinture d’adulte.',
   class_full: 'Le cours est complet',
   class_started: 'Ce cours a déjà commencé.',
   forbidden: 'Votre compte ne permet pas cette action.',

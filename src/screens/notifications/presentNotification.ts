@@ -5,6 +5,7 @@ import {
   presentChallengeEntryRemoved,
   presentChallengePosted,
 } from './presentChallengeNotifications';
+import { presentChildRankChanged } from './presentChildRankChanged';
 import {
   presentBookingRemoved,
   presentClassCancelled,
@@ -39,6 +40,8 @@ export function presentNotification(
   switch (content.kind) {
     case 'booking_removed':
       return presentBookingRemoved(content, context);
+    case 'child_rank_changed':
+      return presentChildRankChanged(content, context);
     case 'class_cancelled':
       return presentClassCancelled(content, context);
     case 'class_changed':

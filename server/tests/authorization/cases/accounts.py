@@ -3,6 +3,7 @@ from tests.authorization.matrix import SUCCESS, register_case, register_own_data
 EMAIL = "ana@example.com"
 
 register_own_data_case("get_health", "GET", "/health", anonymous=SUCCESS)
+register_own_data_case("get_operator", "GET", "/operator", anonymous=SUCCESS)
 register_own_data_case(
     "request_sign_in_code", "POST", "/auth/request", anonymous=SUCCESS, json={"email": EMAIL}
 )

@@ -1,6 +1,8 @@
 from tests.authorization.matrix import SUCCESS, register_case, register_own_data_case
 
 register_own_data_case("list_members", "GET", "/members")
+register_own_data_case("list_time_zones", "GET", "/time-zones")
+register_own_data_case("update_gym", "PATCH", "/gym", coach_only=True, json={"name": "Eastside"})
 
 
 @register_case("create_gym", allowed="coach", other_coach=SUCCESS, other_member=409)

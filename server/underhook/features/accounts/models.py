@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from underhook.core.enums import AdultBelt, Locale
@@ -64,6 +64,7 @@ class Gym(Base):
         ForeignKey("users.id", ondelete="CASCADE"), unique=True
     )
     invite_code: Mapped[str] = mapped_column(unique=True)
+    show_belt_progress: Mapped[bool] = mapped_column(server_default=true())
     created_at: Mapped[CreatedAt]
 
 

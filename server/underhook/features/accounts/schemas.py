@@ -49,6 +49,7 @@ class GymResponse(ApiModel):
     name: str
     time_zone: str
     owner_coach_id: UUID
+    show_belt_progress: bool
     invite_code: str | None = Field(description="Null unless the caller is the gym's coach")
 
 

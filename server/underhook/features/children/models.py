@@ -1,33 +1,11 @@
-from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from underhook.core.enums import ChildBelt
 from underhook.core.models import Base, CreatedAt, UuidPrimaryKey
 from underhook.features.accounts.models import User
-
-
-class ChildBelt(StrEnum):
-    """The kids' belts, then the adult belts that children of 16 and 17 can hold."""
-
-    WHITE = auto()
-    GREY_WHITE = auto()
-    GREY = auto()
-    GREY_BLACK = auto()
-    YELLOW_WHITE = auto()
-    YELLOW = auto()
-    YELLOW_BLACK = auto()
-    ORANGE_WHITE = auto()
-    ORANGE = auto()
-    ORANGE_BLACK = auto()
-    GREEN_WHITE = auto()
-    GREEN = auto()
-    GREEN_BLACK = auto()
-    BLUE = auto()
-    PURPLE = auto()
-    BROWN = auto()
-    BLACK = auto()
 
 
 class Child(Base):

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from underhook.core.enums import ChildBelt
 from underhook.core.schemas import ApiModel
-from underhook.features.accounts.schemas import DisplayName, PersonResponse
-from underhook.features.children.models import ChildBelt
+from underhook.features.accounts.schemas import DisplayName, StripeCount
 
 ChildAge = Annotated[int, Field(ge=3, le=17)]
 
@@ -16,14 +16,25 @@ class CreateChildRequest(ApiModel):
     age: ChildAge
 
 
+class UpdateChildRequest(ApiModel):
+    name: DisplayName | None = None
+    age: ChildAge | None = None
+
+
+class ChildRankRequest(ApiModel):
+    belt: ChildBelt
+    stripes: StripeCount
+    belt_progress_pct: int | None = Field(default=None, ge=0, le=100)
+
+
 class ChildResponse(ApiModel):
     id: UUID
     name: str
     age: int
     belt: ChildBelt
     stripes: int
-    belt_progress_pct: int | None
-
-
-class GymChildResponse(ChildResponse):
-    parent: PersonResponse
+    belt_progress_pct: int | None = Field(
+        default=None,
+        exclude_if=lambda value: value is None,
+        description="Absent if it is not set, or if the gym hides it from the caller",
+    )

@@ -1,5 +1,3 @@
-from functools import cache
-from importlib.resources import files
 from typing import Annotated, Literal
 
 from pydantic import AfterValidator, Field
@@ -8,12 +6,7 @@ from underhook.core.enums import AdultBelt, Locale
 from underhook.core.schemas import ApiModel, SingleLineText, TypedCode
 from underhook.features.accounts.models import Role
 from underhook.features.accounts.schemas import DisplayName, StripeCount
-
-
-@cache
-def load_time_zone_names() -> frozenset[str]:
-    """Read the IANA list. `available_timezones` adds host entries such as "localtime"."""
-    return frozenset(files("tzdata").joinpath("zones").read_text().split()) - {"Factory"}
+from underhook.features.gyms.time_zones import load_time_zone_names
 
 
 def validate_time_zone(name: str) -> str:
@@ -41,3 +34,18 @@ class CreateGymRequest(OnboardingProfile):
 class JoinGymRequest(OnboardingProfile):
     invite_code: TypedCode
     role: Literal[Role.STUDENT, Role.PARENT]
+
+
+class UpdateGymRequest(ApiModel):
+    name: GymName | None = None
+    time_zone: TimeZoneName | None = Field(
+        default=None, description="Classes keep their wall-clock time"
+    )
+    show_belt_progress: bool | None = None
+
+
+class TimeZoneResponse(ApiModel):
+    id: str = Field(description="The IANA name")
+    city: str
+    country: str | None = Field(description="In English. Null for an alias and for UTC")
+    utc_offset_min: int = Field(description="At the time of the request")

@@ -16,7 +16,12 @@ from underhook.features.accounts.rate_limits import (
     record_rate_limit_event,
 )
 from underhook.features.accounts.schemas import PersonResponse
-from underhook.features.gyms.schemas import CreateGymRequest, JoinGymRequest, OnboardingProfile
+from underhook.features.gyms.schemas import (
+    CreateGymRequest,
+    JoinGymRequest,
+    OnboardingProfile,
+    UpdateGymRequest,
+)
 from underhook.features.notifications.contents import MemberJoinedContent
 from underhook.features.notifications.service import notify_users
 
@@ -77,6 +82,15 @@ async def join_gym(session: AsyncSession, user_id: UUID, gym: Gym, request: Join
     require_no_gym(user)
     add_member(user, gym, request.role, request)
     notify_users(session, [gym.owner_coach_id], MemberJoinedContent(), actor_id=user.id)
+
+
+async def update_gym(session: AsyncSession, gym_id: UUID, changes: UpdateGymRequest) -> Gym:
+    gym = await session.get_one(Gym, gym_id)
+    gym.name = changes.name or gym.name
+    gym.time_zone = changes.time_zone or gym.time_zone
+    if changes.show_belt_progress is not None:
+        gym.show_belt_progress = changes.show_belt_progress
+    return gym
 
 
 async def replace_invite_code(session: AsyncSession, gym_id: UUID) -> Gym:

@@ -7,7 +7,7 @@ import datetime as dt
 from typing import Literal
 from uuid import UUID
 
-from underhook.core.enums import AdultBelt, System
+from underhook.core.enums import AdultBelt, ChildBelt, System
 from underhook.core.schemas import ApiModel, WallClockTime
 
 
@@ -117,6 +117,15 @@ class RankChangedContent(ApiModel):
     stripes: int
 
 
+class ChildRankChangedContent(ApiModel):
+    """Holds no belt progress, because the coach can hide it later."""
+
+    kind: Literal["child_rank_changed"] = "child_rank_changed"
+    child: NotifiedChild
+    belt: ChildBelt
+    stripes: int
+
+
 class CheckInReceivedContent(ApiModel):
     kind: Literal["check_in_received"] = "check_in_received"
     mood: int
@@ -134,6 +143,7 @@ NotificationContent = (
     | ChallengePostedContent
     | PostMentionedContent
     | PostRepliedContent
+    | ChildRankChangedContent
     | ClassCancelledContent
     | ClassChangedContent
     | MemberJoinedContent

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -29,6 +29,18 @@ def notify_users(
         for user_id in recipient_ids
     )
     queue_event(session, recipient_ids, NOTIFICATION_NEW, NewNotificationEvent(kind=content.kind))
+
+
+async def delete_child_notifications(
+    session: AsyncSession, parent_id: UUID, child_id: UUID
+) -> None:
+    """Delete the notifications whose `content.child` is `child_id`. No foreign key covers them."""
+    await session.execute(
+        delete(Notification).where(
+            Notification.user_id == parent_id,
+            Notification.content.contains({"child": {"id": str(child_id)}}),
+        )
+    )
 
 
 async def list_notifications(

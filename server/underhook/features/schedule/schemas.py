@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from underhook.core.enums import AdultBelt
+from underhook.core.enums import AdultBelt, ChildBelt
 from underhook.core.schemas import (
     ApiModel,
     CalendarDate,
@@ -12,7 +12,6 @@ from underhook.core.schemas import (
     WallClockTime,
     remove_duplicates,
 )
-from underhook.features.children.models import ChildBelt
 from underhook.features.games.schemas import GameSummary
 from underhook.features.schedule.models import (
     MAX_CLASS_GAME_COUNT,
