@@ -1,5 +1,8 @@
 import { screens as account } from './account';
 import { screens as assistant } from './assistant';
+import { screens as challenges } from './challenges';
+import { screens as discussion } from './discussion';
+import { screens as paths } from './paths';
 import { screens as chat } from './chat';
 import { screens as classroom } from './classroom';
 import { screens as coaching } from './coaching';
@@ -11,6 +14,9 @@ export const SCREENS_BY_AREA = {
   account,
   assistant,
   classroom,
+  challenges,
+  discussion,
+  paths,
   chat,
   library,
   schedule,

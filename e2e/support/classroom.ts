@@ -37,6 +37,13 @@ export async function uploadVideo(account: Account, filePath: string, purpose = 
   return mediaId;
 }
 
+/** Adds a gym video that links to a web page, which needs no upload, and returns its id. */
+export async function createLinkedVideo(coach: Account, fields = {}): Promise<string> {
+  const linkUrl = 'https://videos.example.com/watch/lesson';
+  const body = { title: 'Lesson', audience: 'gym', linkUrl, ...fields };
+  return (await callApi(coach, 'PUT', `/videos/${randomUUID()}`, body)).id;
+}
+
 export async function getFirstTabId(coach: Account): Promise<string> {
   return (await callApi(coach, 'GET', `/classrooms/${coach.userId}`)).tabs[0].id;
 }
@@ -59,10 +66,10 @@ export async function openClassroom(app: AppDriver, account: Account) {
   await app.tapControl('Classroom', 'tab');
 }
 
-/** Taps `sourceLabel` in the open sheet, and answers the file chooser with `file`. */
+/** Taps `sourceLabel`, and answers the file chooser with `file`. */
 export async function chooseFile(app: AppDriver, sourceLabel: string, file) {
   const chooser = app.page.waitForEvent('filechooser');
-  await app.tapInSheet(sourceLabel);
+  await app.tapControl(sourceLabel);
   await (await chooser).setFiles(file);
 }
 

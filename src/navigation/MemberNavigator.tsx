@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '@/queries/me';
 
 import { accountRoutes } from './routes/account';
+import { challengeRoutes } from './routes/challenges';
 import { chatRoutes } from './routes/chat';
 import { classroomRoutes } from './routes/classroom';
 import { coachingRoutes } from './routes/coaching';
+import { discussionRoutes } from './routes/discussion';
 import { libraryRoutes } from './routes/library';
+import { pathRoutes } from './routes/paths';
 import { scheduleRoutes } from './routes/schedule';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
@@ -31,6 +34,9 @@ export function MemberNavigator(): ReactNode {
       {accountRoutes}
       {chatRoutes}
       {classroomRoutes}
+      {challengeRoutes}
+      {discussionRoutes}
+      {pathRoutes}
       {libraryRoutes}
       {scheduleRoutes}
       {coachingRoutes}

@@ -12,3 +12,6 @@ export const formOptions: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 300,
 };
+
+/** A back gesture that starts anywhere on the screen would take over drags on the timeline. */
+export const playerOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

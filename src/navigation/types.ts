@@ -5,11 +5,14 @@ import type { ClassResponse } from '@/api/generated';
 
 import type { AccountParams } from './routes/account';
 import type { AuthParams } from './routes/auth';
+import type { ChallengeParams } from './routes/challenges';
 import type { ChatParams } from './routes/chat';
 import type { ClassroomParams } from './routes/classroom';
 import type { CoachingParams } from './routes/coaching';
+import type { DiscussionParams } from './routes/discussion';
 import type { LibraryParams } from './routes/library';
 import type { OnboardingParams } from './routes/onboarding';
+import type { PathParams } from './routes/paths';
 import type { ScheduleParams } from './routes/schedule';
 import type { TrainingParams } from './routes/training';
 
@@ -30,6 +33,9 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccountParams &
   AuthParams &
+  ChallengeParams &
+  DiscussionParams &
+  PathParams &
   ChatParams &
   CoachingParams &
   ClassroomParams &

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import type { PersonResponse } from '@/api/generated';
 import {
   blockMemberMutation,
+  blockPostAuthorMutation,
   listBlockedMembersInfiniteOptions,
   unblockMemberMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
@@ -24,6 +25,20 @@ export function useBlockMember(): ApiMutation<typeof blockMemberMutation> {
   return useMutation({
     ...blockMemberMutation(),
     onSuccess: () => queryClient.invalidateQueries(),
+  });
+}
+
+/** `onBlocked` runs before the refetch, whose 404 would unmount the post's screen. */
+export function useBlockPostAuthor(
+  onBlocked: () => void,
+): ApiMutation<typeof blockPostAuthorMutation> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...blockPostAuthorMutation(),
+    onSuccess: () => {
+      onBlocked();
+      return queryClient.invalidateQueries();
+    },
   });
 }
 

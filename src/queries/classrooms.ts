@@ -39,7 +39,7 @@ import { cursorPagination, flattenPages, type PagedQuery } from './pagination';
 import type { ApiMutation } from './types';
 import { VIDEO_TAGS } from './videos';
 
-const meta = { invalidates: ['classroom'] };
+const meta = { invalidates: ['classroom', 'discussions'] };
 
 export function useClassrooms(): UseQueryResult<CoachPickerResponse> {
   return useQuery({ ...listClassroomsOptions(), meta: { storage: 'always' } });

@@ -5,6 +5,9 @@ import { getToday } from '@/lib/dates';
 import { applyChangeToProgress, isLogEntry, type Progress } from '@/outbox/logPreview';
 import { useOutboxEntries } from '@/outbox/OutboxContext';
 
+/** The tags of every router whose responses hold XP or skill points. */
+export const XP_TAGS = ['progress', 'dashboard'];
+
 // These keys omit `localDate`, so that yesterday's cache still opens offline today.
 export const progressQueryOptions = queryOptions({
   queryKey: [{ _id: 'getProgress', tags: ['progress'] }],

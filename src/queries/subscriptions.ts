@@ -62,7 +62,7 @@ function useRedemption<Variables>(
   return useMutation({
     mutationFn: async (variables) => redeemPurchases(await getPurchases(variables)),
     onSuccess: (hasAccess, _variables, _result, { client }) =>
-      hasAccess && invalidateTags(client, VIDEO_TAGS),
+      hasAccess && invalidateTags(client, [...VIDEO_TAGS, 'discussions']),
   });
 }
 

@@ -34,7 +34,7 @@ import { invalidateTags } from './queryClient';
 import type { ApiMutation } from './types';
 
 /** The tags of every router whose responses embed a VideoSummary. */
-export const VIDEO_TAGS = ['videos', 'classroom'];
+export const VIDEO_TAGS = ['videos', 'classroom', 'paths', 'challenges'];
 
 const MAX_PROGRESS_RETRY_COUNT = 3;
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import parse_error, parse_json
-from tests.support.classroom import create_label, grant_access
+from tests.support.classroom import create_label, grant_access, post_purchase
 from tests.support.discussions import (
     create_post,
     create_reply,
@@ -219,3 +219,13 @@ async def test_reply_of_a_blocked_member_is_hidden(author, reader, coach, post):
 
     assert await author.get_items(f"/posts/{post['id']}/replies") == []
     assert (await get_post(author, post))["replyCount"] == 0
+
+
+async def test_author_from_another_gym_can_be_blocked(api, reader, coach):
+    visitor = await api.create_coach("Diego Silva")
+    parse_json(await post_purchase(visitor, coach))
+    post = await create_post(visitor, coach)
+
+    parse_json(await reader.put(f"/posts/{post['id']}/author-block"))
+
+    assert await list_post_bodies(reader, coach) == []

@@ -12,7 +12,7 @@ import { MediaImage } from './MediaImage';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
 
-const SMALL_WIDTH = 88;
+export const SMALL_WIDTH = 88;
 const MAX_WIDTH = 140;
 const WINDOW_WIDTH_RATIO = 0.32;
 

@@ -18,12 +18,23 @@ interface DeferredPlayerProps {
   id: string;
   media: MediaResponse | null;
   title: string;
+  /** Mounts the player without a tap. It then stays mounted. */
+  shouldActivate?: boolean;
   children: ReactNode;
 }
 
-function DeferredPlayer({ id, media, title, children }: DeferredPlayerProps): ReactNode {
+function DeferredPlayer({
+  id,
+  media,
+  title,
+  shouldActivate,
+  children,
+}: DeferredPlayerProps): ReactNode {
   const { t } = useTranslation();
   const [isActive, setIsActive] = useState(false);
+  if (shouldActivate && !isActive) {
+    setIsActive(true);
+  }
   return isActive ? (
     children
   ) : (
@@ -70,26 +81,45 @@ export function InlineVideo({ video, onEnd }: InlineVideoProps): ReactNode {
   );
 }
 
+/** Each new object plays the clip from its position. */
+export interface SeekRequest {
+  positionSec: number;
+}
+
 interface InlineClipProps {
   media: MediaResponse;
   /** Names the clip for screen readers. */
   title: string;
   /** Calls the route of the clip's feature, which checks access and signs the stream. */
   loadStream: () => Promise<StreamResponse>;
+  seekRequest?: SeekRequest;
 }
 
-function ActiveClip({ media, loadStream }: Omit<InlineClipProps, 'title'>): ReactNode {
+function ActiveClip({ media, loadStream, seekRequest }: Omit<InlineClipProps, 'title'>): ReactNode {
   const options = { loadStream, startSec: 0, durationSec: media.durationSec ?? 0 };
-  return <Player playback={usePlayback(options, true)} id={media.id} media={media} />;
+  const playback = usePlayback(options, true);
+  useEffect(() => {
+    if (seekRequest) {
+      playback.seekTo(seekRequest.positionSec);
+      playback.play();
+    }
+  }, [playback, seekRequest]);
+  return <Player playback={playback} id={media.id} media={media} />;
 }
 
 /** A media item that is not a library video, such as the clip of a post. */
-export function InlineClip({ media, title, loadStream }: InlineClipProps): ReactNode {
+export function InlineClip({ media, title, loadStream, seekRequest }: InlineClipProps): ReactNode {
   return (
     <View style={styles.container}>
       {media.status === 'ready' ? (
-        <DeferredPlayer key={media.id} id={media.id} media={media} title={title}>
-          <ActiveClip media={media} loadStream={loadStream} />
+        <DeferredPlayer
+          key={media.id}
+          id={media.id}
+          media={media}
+          title={title}
+          shouldActivate={!!seekRequest}
+        >
+          <ActiveClip media={media} loadStream={loadStream} seekRequest={seekRequest} />
         </DeferredPlayer>
       ) : (
         <PendingMedia media={media} />

@@ -11,15 +11,20 @@ export function loadNextPage(query: ListQueryState<unknown>): void {
   }
 }
 
+interface LoadMoreButtonProps {
+  query: ListQueryState<unknown>;
+  label?: string;
+}
+
 /** Ends a paged list. Renders nothing after the last page. */
-export function LoadMoreButton({ query }: { query: ListQueryState<unknown> }): ReactNode {
+export function LoadMoreButton({ query, label }: LoadMoreButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     query.hasNextPage && (
       <Button
         variant="text"
         size="small"
-        label={t('common.showMore')}
+        label={label ?? t('common.showMore')}
         isBusy={query.isFetching}
         disabled={query.isPaused}
         onPress={() => loadNextPage(query)}

@@ -79,7 +79,7 @@ export const blocks = {
     confirm: 'Block',
     done: 'You blocked {{name}}',
     message:
-      'You won’t be able to message each other, and what they write in groups will be hidden from you. They won’t be notified. You can unblock them in Settings.',
+      'You won’t be able to message each other, and their group messages, posts and challenge entries will be hidden from you. They won’t be notified. You can unblock them in Settings.',
     title: 'Block {{name}}?',
   },
   emptyMessage:

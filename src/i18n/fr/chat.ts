@@ -80,7 +80,7 @@ export const blocks = {
     confirm: 'Bloquer',
     done: 'Vous avez bloqué {{name}}',
     message:
-      'Vous ne pourrez plus vous écrire, et ses messages de groupe vous seront masqués. Cette personne ne sera pas avisée. Vous pourrez la débloquer dans les réglages.',
+      'Vous ne pourrez plus vous écrire, et ses messages de groupe, publications et participations aux défis vous seront masqués. Cette personne ne sera pas avisée. Vous pourrez la débloquer dans les réglages.',
     title: 'Bloquer {{name}}?',
   },
   emptyMessage:

@@ -1,4 +1,4 @@
-import { formOptions, Stack } from '@/navigation/Stack';
+import { formOptions, playerOptions, Stack } from '@/navigation/Stack';
 import type { VideoDraft } from '@/queries/videoUploads';
 import { CoachClassroomScreen } from '@/screens/classroom/ClassroomScreen';
 import { ClassroomSearchScreen } from '@/screens/classroom/ClassroomSearchScreen';
@@ -31,12 +31,7 @@ export const classroomRoutes = (
     <Stack.Screen name="CoachClassroom" getComponent={() => CoachClassroomScreen} />
     <Stack.Screen name="ClassroomSearch" getComponent={() => ClassroomSearchScreen} />
     <Stack.Screen name="FindCoaches" getComponent={() => FindCoachesScreen} />
-    <Stack.Screen
-      name="Video"
-      getComponent={() => VideoScreen}
-      // A back gesture that starts anywhere on the screen would take over drags on the timeline.
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    <Stack.Screen name="Video" getComponent={() => VideoScreen} options={playerOptions} />
     <Stack.Screen name="AddVideo" getComponent={() => AddVideoScreen} options={formOptions} />
     <Stack.Screen name="EditVideo" getComponent={() => EditVideoScreen} options={formOptions} />
     <Stack.Screen name="EditClassroom" getComponent={() => EditClassroomScreen} />

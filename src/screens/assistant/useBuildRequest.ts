@@ -4,9 +4,11 @@ import { type AssistantRequest, type AssistantSession, System } from '@/api/gene
 import { AssistantRequestSchema, AssistantSessionSchema } from '@/api/generated/schemas.gen';
 import { getToday, getWeekStart } from '@/lib/dates';
 import { createId } from '@/lib/ids';
+import { sortByRecentProgress } from '@/lib/paths';
 import { matchesSearch } from '@/lib/text';
 import type { TrainingLog } from '@/outbox/logPreview';
 import { useFocusAssignments } from '@/queries/focus';
+import { usePaths } from '@/queries/paths';
 import { useTrainingLogs } from '@/queries/trainingLogs';
 
 const LIMITS = AssistantRequestSchema.properties;
@@ -37,12 +39,20 @@ export function useBuildRequest(): (question: string) => AssistantRequest {
   const { t } = useTranslation();
   const logs = useTrainingLogs().data ?? [];
   const assignments = useFocusAssignments().data ?? [];
+  const paths = usePaths().data ?? [];
   return (question) => ({
     question,
     requestId: createId(),
     localDate: getToday(),
     sessions: logs.slice(0, LIMITS.sessions.maxItems).map(toAssistantSession),
     focus: assignments.find(({ weekStart }) => weekStart === getWeekStart(getToday()))?.area,
+    pathProgress: sortByRecentProgress(paths)
+      .slice(0, LIMITS.pathProgress.maxItems)
+      .map(({ title, completedStepCount, stepCount }) => ({
+        title,
+        completedStepCount,
+        stepCount,
+      })),
     mentionedSystems: Object.values(System).filter((system) =>
       matchesSearch(question, t(`systems.${system}`)),
     ),

@@ -40,11 +40,17 @@ function CoachPill({ coach, onPress }: { coach: PersonResponse; onPress?: () => 
 
 interface ClassroomHeaderProps {
   classroom: ClassroomSummary | undefined;
+  /** Makes the search button search posts instead of videos. */
+  isDiscussion: boolean;
   onOpenPicker?: () => void;
 }
 
 /** The top bar. Its cover extends below it, behind the scrolling title. */
-export function ClassroomHeader({ classroom, onOpenPicker }: ClassroomHeaderProps): ReactNode {
+export function ClassroomHeader({
+  classroom,
+  isDiscussion,
+  onOpenPicker,
+}: ClassroomHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -80,8 +86,12 @@ export function ClassroomHeader({ classroom, onOpenPicker }: ClassroomHeaderProp
           <IconButton
             icon="search"
             size={22}
-            label={t('classroom.search')}
-            onPress={() => navigation.navigate('ClassroomSearch', { coachId: classroom.coach.id })}
+            label={isDiscussion ? t('discussion.search') : t('classroom.search')}
+            onPress={() =>
+              navigation.navigate(isDiscussion ? 'PostSearch' : 'ClassroomSearch', {
+                coachId: classroom.coach.id,
+              })
+            }
             style={styles.roundButton}
           />
         )}

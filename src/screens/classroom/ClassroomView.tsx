@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { ClassroomSummary } from '@/api/generated';
 import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
@@ -7,7 +7,7 @@ import { getDisplayableData, QueryFallback, ScrollContent } from '@/components/u
 import { useClassroom } from '@/queries/classrooms';
 
 import { hasAccess } from './access';
-import { ClassroomContent } from './ClassroomContent';
+import { ClassroomContent, DISCUSSION_TAB_ID } from './ClassroomContent';
 import { ClassroomHeader } from './ClassroomHeader';
 import { ClassroomTitle } from './ClassroomTitle';
 import { ClassroomUpsell } from './ClassroomUpsell';
@@ -23,11 +23,24 @@ interface ClassroomViewProps {
 export function ClassroomView({ coachId, summary, onOpenPicker }: ClassroomViewProps): ReactNode {
   const classroomQuery = useClassroom(coachId);
   const classroom = getDisplayableData(classroomQuery);
+  const [chosenTabId, setChosenTabId] = useState<string>();
   return (
     <Screen
-      header={<ClassroomHeader classroom={classroom ?? summary} onOpenPicker={onOpenPicker} />}
+      header={
+        <ClassroomHeader
+          classroom={classroom ?? summary}
+          isDiscussion={chosenTabId === DISCUSSION_TAB_ID}
+          onOpenPicker={onOpenPicker}
+        />
+      }
     >
-      {classroom && hasAccess(classroom) && <ClassroomContent classroom={classroom} />}
+      {classroom && hasAccess(classroom) && (
+        <ClassroomContent
+          classroom={classroom}
+          chosenTabId={chosenTabId}
+          onChooseTab={setChosenTabId}
+        />
+      )}
       {classroom && !hasAccess(classroom) && <ClassroomUpsell classroom={classroom} />}
       {!classroom && (
         <ScrollContent>

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parseApiError } from '@/api/ApiError';
 import type { ClassroomResponse, VideoKind } from '@/api/generated';
 import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
 import { VideoRow } from '@/components/media/VideoRow';
 import { EmptyState, QueryList } from '@/components/ui';
 import { getFirstName } from '@/lib/text';
-import { useClassroom, useClassroomItems } from '@/queries/classrooms';
+import { useClassroomItems } from '@/queries/classrooms';
 
 import { ContinueWatchingCard } from './ContinueWatchingCard';
 import { KindFilter } from './KindFilter';
+import { useEndedAccessRefetch } from './useEndedAccessRefetch';
 
 interface ItemListProps {
   classroom: ClassroomResponse;
@@ -48,15 +48,7 @@ export function ItemList({ classroom, tabId, header }: ItemListProps): ReactNode
   const { coach, continueWatching, totals } = classroom;
   const [kind, setKind] = useState<VideoKind>();
   const itemsQuery = useClassroomItems(coach.id, { tabId, kind });
-  const { refetch: refetchClassroom } = useClassroom(coach.id);
-  const hasAccessEnded = parseApiError(itemsQuery.error).code === 'subscription_required';
-
-  // The refetched classroom replaces this list with the upsell.
-  useEffect(() => {
-    if (hasAccessEnded) {
-      void refetchClassroom();
-    }
-  }, [hasAccessEnded, refetchClassroom]);
+  useEndedAccessRefetch(coach.id, itemsQuery.error);
 
   return (
     <QueryList

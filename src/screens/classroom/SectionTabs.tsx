@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { LabelResponse } from '@/api/generated';
 import { Text, Touchable } from '@/components/ui';
@@ -12,8 +18,18 @@ interface SectionTabsProps {
 }
 
 export function SectionTabs({ tabs, selectedId, onSelect }: SectionTabsProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.lg;
+
+  // The tabs mount again, unscrolled, when the list changes between videos and posts.
+  function revealTab({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = Math.max(0, layout.x + layout.width - visibleWidth);
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
@@ -26,6 +42,7 @@ export function SectionTabs({ tabs, selectedId, onSelect }: SectionTabsProps): R
             role="tab"
             aria-selected={id === selectedId}
             onPress={() => onSelect(id)}
+            onLayout={id === selectedId ? revealTab : undefined}
             style={[styles.tab, id === selectedId && styles.selectedTab]}
           >
             <Text variant="bodyStrong" color={id === selectedId ? 'text' : 'muted'}>

@@ -17,6 +17,12 @@ export function GymShortcuts(): ReactNode {
       onPress: () => navigate('PlanWeek'),
     },
     { icon: 'library-outline', label: t('library.title'), onPress: () => navigate('Library') },
+    { icon: 'git-branch-outline', label: t('paths.title'), onPress: () => navigate('Paths') },
+    {
+      icon: 'flag-outline',
+      label: t('challenges.shortTitle'),
+      onPress: () => navigate('Challenges'),
+    },
     {
       icon: 'trophy-outline',
       label: t('leaderboard.title'),

@@ -7,11 +7,13 @@ import { CardSkeleton, QueryView, ScrollContent, StaleDataNotice } from '@/compo
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { useProgress } from '@/queries/progress';
 
+import { ContinuePathCard } from './ContinuePathCard';
+import { CurrentChallengeCard } from './CurrentChallengeCard';
 import { FocusCard } from './FocusCard';
 import { LogSessionCard } from './LogSessionCard';
 import { ProgressCard } from './ProgressCard';
-import { StudentTodayClasses } from './StudentTodayClasses';
 import { StudentShortcuts } from './StudentShortcuts';
+import { StudentTodayClasses } from './StudentTodayClasses';
 
 export function StudentHomeScreen(): ReactNode {
   const progressQuery = useProgress();
@@ -27,6 +29,8 @@ export function StudentHomeScreen(): ReactNode {
         <StudentTodayClasses />
         <StudentShortcuts />
         <FocusCard />
+        <CurrentChallengeCard />
+        <ContinuePathCard />
         <RecentSessions maxCount={2} />
       </ScrollContent>
     </Screen>

@@ -11,7 +11,7 @@ export function presentChallengePosted(
     color: 'xp',
     title: t('challenges.postedNotification'),
     body: content.title,
-    openSubject: () => navigation.navigate('Tabs'),
+    openSubject: () => navigation.navigate('Challenge', { challengeId: content.challengeId }),
   };
 }
 
@@ -24,6 +24,6 @@ export function presentChallengeEntryRemoved(
     color: 'danger',
     title: t('challenges.entryRemovedNotification'),
     body: content.title,
-    openSubject: () => navigation.navigate('Tabs'),
+    openSubject: () => navigation.navigate('Challenge', { challengeId: content.challengeId }),
   };
 }

@@ -26,6 +26,7 @@ import { showToast } from '@/stores/toast';
 
 import { RemoveMemberButton } from './RemoveMemberButton';
 import { StudentIdentityCard } from './StudentIdentityCard';
+import { StudentPaths } from './StudentPaths';
 
 function MessageButton({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
@@ -115,6 +116,7 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
               <SectionHeader title={t('progress.title')} />
               <ProgressSummaryCard progress={detail.progress} weeklyGoal={detail.weeklyGoal} />
               {detail.skills.length > 0 && <SkillsCard skills={detail.skills} />}
+              <StudentPaths studentId={studentId} />
               <FocusHistory assignments={detail.focusHistory} />
               <RemoveMemberButton member={detail.student} />
             </>

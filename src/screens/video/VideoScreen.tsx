@@ -1,42 +1,19 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseApiError } from '@/api/ApiError';
-import { ClassroomBanner } from '@/components/media/ClassroomBanner';
+import { EndedAccess } from '@/components/EndedAccess';
 import { isPlayable, UnplayableVideo } from '@/components/player/UnplayableVideo';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { CardSkeleton, QueryView, ScrollContent } from '@/components/ui';
-import { UpsellCard } from '@/components/UpsellCard';
+import { ScrollContent } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
-import { useClassroom } from '@/queries/classrooms';
 import { useVideo } from '@/queries/videos';
 
 import { StudyView } from './StudyView';
 import { VideoFooter, VideoHeading } from './VideoDetails';
 import { VideoMenu } from './VideoMenu';
-
-function EndedAccess({ coachId }: { coachId: string }): ReactNode {
-  const classroomQuery = useClassroom(coachId);
-  const { refetch } = classroomQuery;
-
-  // The cached classroom may still be from before access ended.
-  useEffect(() => void refetch(), [refetch]);
-
-  return (
-    <ScrollContent>
-      <QueryView query={classroomQuery} skeleton={<CardSkeleton heights={[140, 220]} />}>
-        {(classroom) => (
-          <>
-            <ClassroomBanner classroom={classroom} />
-            <UpsellCard classroom={classroom} />
-          </>
-        )}
-      </QueryView>
-    </ScrollContent>
-  );
-}
 
 export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
   const { t } = useTranslation();

@@ -23,6 +23,7 @@ register_post_case("update_post", "PUT", "/posts/{id}", json={"body": "Edited"})
 register_post_case("delete_post", "DELETE", "/posts/{id}")
 register_post_case("set_post_liked", "PUT", "/posts/{id}/liked", json=FLAG)
 register_post_case("set_post_followed", "PUT", "/posts/{id}/followed", json=FLAG)
+register_post_case("block_post_author", "PUT", "/posts/{id}/author-block", allowed="coach")
 register_post_case("set_post_pinned", "PUT", "/posts/{id}/pinned", allowed="coach", json=FLAG)
 
 

@@ -15,11 +15,16 @@ from underhook.features.blocks.models import Block
 
 
 async def block_member(session: AsyncSession, member: Member, user_id: UUID) -> None:
-    if user_id == member.id:
-        raise ApiError(422, ErrorCode.INVALID_REQUEST, f"id {user_id} is the caller's own id")
     await load_gym_user(session, member, user_id)
+    await add_block(session, member.id, user_id)
+
+
+async def add_block(session: AsyncSession, blocker_id: UUID, user_id: UUID) -> None:
+    """Block `user_id`. The caller has checked that the blocker may see that user."""
+    if user_id == blocker_id:
+        raise ApiError(422, ErrorCode.INVALID_REQUEST, f"id {user_id} is the caller's own id")
     await session.execute(
-        insert(Block).values(blocker_id=member.id, blocked_id=user_id).on_conflict_do_nothing()
+        insert(Block).values(blocker_id=blocker_id, blocked_id=user_id).on_conflict_do_nothing()
     )
 
 

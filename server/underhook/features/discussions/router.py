@@ -116,3 +116,9 @@ async def set_post_followed(
     session: Transaction, member: CurrentMember, id: UUID, body: PostFlagRequest
 ) -> None:
     await service.set_followed(session, member, id, body.is_enabled)
+
+
+@router.put("/posts/{id}/author-block", status_code=204)
+async def block_post_author(session: Transaction, member: CurrentMember, id: UUID) -> None:
+    """Block the author, who may belong to another gym."""
+    await service.block_author(session, member, id)

@@ -9,6 +9,7 @@ from underhook.core.errors import ForbiddenError, NotFoundError
 from underhook.core.text import normalize_search_text
 from underhook.features.accounts.authentication import Member
 from underhook.features.accounts.service import lock_user
+from underhook.features.blocks.service import add_block
 from underhook.features.classroom.access import load_accessible_classroom
 from underhook.features.discussions.access import load_visible_post, lock_category, lock_root_post
 from underhook.features.discussions.mentions import replace_mentions
@@ -86,6 +87,15 @@ async def delete_post(session: AsyncSession, member: Member, post_id: UUID) -> N
     if member.id not in (post.author_id, post.coach_id):
         raise ForbiddenError(f"Only the author or the classroom's coach may delete post {post_id}")
     await session.execute(delete(Post).where(Post.id == post_id))
+
+
+async def block_author(session: AsyncSession, member: Member, post_id: UUID) -> None:
+    """Authorize without the block filter, so that a repeated request succeeds."""
+    post = await session.get(Post, post_id)
+    if post is None:
+        raise NotFoundError("Post", post_id)
+    await load_accessible_classroom(session, member, post.coach_id)
+    await add_block(session, member.id, post.author_id)
 
 
 async def set_link(

@@ -4,6 +4,7 @@ from uuid import UUID
 from underhook.core.schemas import ApiModel
 from underhook.features.games.schemas import GameSummary
 from underhook.features.library.schemas import VideoSummary
+from underhook.features.paths.schemas import PathFields, PathStepSummary
 
 
 class VideoMaterial(ApiModel):
@@ -18,7 +19,14 @@ class GameMaterial(ApiModel):
     game: GameSummary
 
 
-MaterialResponse = VideoMaterial | GameMaterial
+class PathStepMaterial(ApiModel):
+    type: Literal["path_step"] = "path_step"
+    id: UUID
+    path: PathFields
+    step: PathStepSummary
+
+
+MaterialResponse = VideoMaterial | GameMaterial | PathStepMaterial
 
 
 class MaterialListResponse(ApiModel):

@@ -30,6 +30,8 @@ from underhook.features.library.access import (
     select_gym_coach_id,
 )
 from underhook.features.library.models import Video
+from underhook.features.paths.models import Path, PathStep
+from underhook.features.paths.service import select_next_step_ids
 
 KEYWORD_PATTERN = re.compile(r"\w{3,}")
 MAX_KEYWORD_COUNT = 12
@@ -69,7 +71,20 @@ def select_openable_materials(user_id: UUID) -> Subquery:
         cast(Game.search_vector, Text),
         Game.created_at,
     ).where(build_recommendable_game_filter(user_id))
-    return union_all(videos, games).subquery()
+    path_steps = (
+        select(
+            PathStep.id,
+            literal("path_step"),
+            PathStep.title,
+            PathStep.notes,
+            Path.system,
+            PathStep.search_text,
+            PathStep.created_at,
+        )
+        .join_from(PathStep, Path)
+        .where(PathStep.id.in_(select_next_step_ids(user_id)))
+    )
+    return union_all(videos, games, path_steps).subquery()
 
 
 def select_material_columns(materials: Subquery) -> Select[UUID, str, str, str, System | None]:

@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_local_date
@@ -45,6 +46,17 @@ def select_steps(user_id: UUID) -> Select[PathStep, datetime]:
         )
         .where(build_visible_step_filter(user_id))
         .order_by(Path.created_at, Path.id, PathStep.sort_index)
+    )
+
+
+def select_next_step_ids(user_id: UUID) -> Select[UUID]:
+    """Select from each path the first step that the user has not completed."""
+    return (
+        select_steps(user_id)
+        .with_only_columns(PathStep.id)
+        .where(PathProgress.step_id.is_(None))
+        .ext(distinct_on(Path.created_at, Path.id))
+        .correlate(None)
     )
 
 
