@@ -1,13 +1,15 @@
 import { screens as account } from './account';
 import { screens as assistant } from './assistant';
 import { screens as challenges } from './challenges';
-import { screens as discussion } from './discussion';
-import { screens as paths } from './paths';
 import { screens as chat } from './chat';
 import { screens as classroom } from './classroom';
 import { screens as coaching } from './coaching';
+import { screens as discussion } from './discussion';
+import { screens as family } from './family';
 import { screens as library } from './library';
+import { screens as paths } from './paths';
 import { screens as schedule } from './schedule';
+import { screens as settings } from './settings';
 import { screens as training } from './training';
 
 export const SCREENS_BY_AREA = {
@@ -18,8 +20,10 @@ export const SCREENS_BY_AREA = {
   discussion,
   paths,
   chat,
+  family,
   library,
   schedule,
   coaching,
+  settings,
   training,
 };

@@ -12,6 +12,26 @@ const STRIPE_OPTIONS = createRange(JoinGymRequestSchema.properties.stripes.maxim
 
 export type Rank = Pick<PersonResponse, 'belt' | 'stripes'>;
 
+interface StripePickerProps {
+  value: number;
+  onChange: (stripes: number) => void;
+}
+
+export function StripePicker({ value, onChange }: StripePickerProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('rank.stripes')}>
+      <SegmentedControl
+        label={t('rank.stripes')}
+        options={STRIPE_OPTIONS}
+        getOptionLabel={String}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
 interface RankPickerProps {
   value: Rank;
   onChange: (rank: Rank) => void;
@@ -51,15 +71,10 @@ export function RankPicker({ value, onChange, isOptional }: RankPickerProps): Re
         </ChipGroup>
       </Field>
       {value.belt && (
-        <Field label={t('rank.stripes')}>
-          <SegmentedControl
-            label={t('rank.stripes')}
-            options={STRIPE_OPTIONS}
-            getOptionLabel={String}
-            value={value.stripes}
-            onChange={(stripes) => onChange({ ...value, stripes })}
-          />
-        </Field>
+        <StripePicker
+          value={value.stripes}
+          onChange={(stripes) => onChange({ ...value, stripes })}
+        />
       )}
     </Column>
   );

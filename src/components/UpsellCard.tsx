@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -49,6 +50,27 @@ function OfferButtons({ offers, isRenewal }: { offers: Offer[]; isRenewal: boole
         {t('upsell.renewalTerms')}
       </Text>
     </Column>
+  );
+}
+
+function LegalLinks(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Row wrap gap="none" justify="center">
+      <Button
+        variant="text"
+        size="small"
+        label={t('terms.title')}
+        onPress={() => navigate('Terms')}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label={t('privacy.title')}
+        onPress={() => navigate('Privacy')}
+      />
+    </Row>
   );
 }
 
@@ -112,6 +134,7 @@ export function UpsellCard({ classroom }: { classroom: ClassroomResponse }): Rea
         <RestorePurchasesButton variant="text" size="small" />
         {!hasNoOffers && requestButton}
       </Row>
+      <LegalLinks />
     </Card>
   );
 }

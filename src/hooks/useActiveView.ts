@@ -5,7 +5,7 @@ import { defineAccountValue } from '@/stores/accountValues';
 const VIEWS_BY_ROLE: Record<Role, ActiveView[]> = {
   student: ['student'],
   coach: ['student', 'gym'],
-  parent: ['student'],
+  parent: ['student', 'family'],
 };
 
 const storedView = defineAccountValue<ActiveView>('activeView');

@@ -38,3 +38,11 @@ export function getWallClock(instant: number, timeZone: string): { date: IsoDate
   const [month, day, year, hour, minute] = format.format(instant).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
+
+/** Returns "UTC−3:30" for an `offsetMin` of -210, and "UTC+1" for 60. */
+export function formatUtcOffset(offsetMin: number): string {
+  const sign = offsetMin < 0 ? '−' : '+';
+  const hours = Math.floor(Math.abs(offsetMin) / 60);
+  const minutes = Math.abs(offsetMin) % 60;
+  return minutes === 0 ? `UTC${sign}${hours}` : `UTC${sign}${hours}:${minutes}`;
+}

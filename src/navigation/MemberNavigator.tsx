@@ -9,6 +9,9 @@ import { chatRoutes } from './routes/chat';
 import { classroomRoutes } from './routes/classroom';
 import { coachingRoutes } from './routes/coaching';
 import { discussionRoutes } from './routes/discussion';
+import { familyRoutes } from './routes/family';
+import { gymRoutes } from './routes/gym';
+import { legalRoutes } from './routes/legal';
 import { libraryRoutes } from './routes/library';
 import { pathRoutes } from './routes/paths';
 import { scheduleRoutes } from './routes/schedule';
@@ -37,6 +40,9 @@ export function MemberNavigator(): ReactNode {
       {challengeRoutes}
       {discussionRoutes}
       {pathRoutes}
+      {familyRoutes}
+      {gymRoutes}
+      {legalRoutes}
       {libraryRoutes}
       {scheduleRoutes}
       {coachingRoutes}

@@ -13,6 +13,7 @@ import { useAuthStore } from '@/stores/authSession';
 
 import { MemberNavigator } from './MemberNavigator';
 import { authRoutes } from './routes/auth';
+import { legalRoutes } from './routes/legal';
 import { onboardingRoutes } from './routes/onboarding';
 import { StackContainer } from './StackContainer';
 
@@ -52,7 +53,10 @@ function SignedOutRoot(): ReactNode {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <StackContainer>{authRoutes}</StackContainer>
+      <StackContainer>
+        {authRoutes}
+        {legalRoutes}
+      </StackContainer>
     </QueryClientProvider>
   );
 }

@@ -6,6 +6,9 @@ import type { tabs } from '@/i18n/en';
 import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
 import { ClassroomTabScreen } from '@/screens/classroom/ClassroomScreen';
+import { FamilyClassesScreen } from '@/screens/family/FamilyClassesScreen';
+import { FamilyScreen } from '@/screens/family/FamilyScreen';
+import { ResourcesScreen } from '@/screens/family/ResourcesScreen';
 import { GymHomeScreen } from '@/screens/home/GymHomeScreen';
 import { StudentHomeScreen } from '@/screens/home/StudentHomeScreen';
 import { MyTrainingScreen } from '@/screens/myTraining/MyTrainingScreen';
@@ -37,6 +40,24 @@ export const TABS: Record<TabName, TabDefinition> = {
     icon: 'play-circle-outline',
     activeIcon: 'play-circle',
     getComponent: () => ClassroomTabScreen,
+  },
+  Family: {
+    labelKey: 'family',
+    icon: 'heart-outline',
+    activeIcon: 'heart',
+    getComponent: () => FamilyScreen,
+  },
+  FamilyClasses: {
+    labelKey: 'classes',
+    icon: 'calendar-outline',
+    activeIcon: 'calendar',
+    getComponent: () => FamilyClassesScreen,
+  },
+  Resources: {
+    labelKey: 'resources',
+    icon: 'play-circle-outline',
+    activeIcon: 'play-circle',
+    getComponent: () => ResourcesScreen,
   },
   GymHome: {
     labelKey: 'home',
@@ -73,5 +94,5 @@ export const TABS: Record<TabName, TabDefinition> = {
 export const TAB_NAMES_BY_VIEW: Record<ActiveView, TabName[]> = {
   student: ['StudentHome', 'Training', 'Assistant', 'Classroom', 'Chat'],
   gym: ['GymHome', 'Schedule', 'Roster', 'Classroom', 'Chat'],
-  family: [],
+  family: ['Family', 'FamilyClasses', 'Resources', 'Chat'],
 };

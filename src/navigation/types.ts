@@ -10,6 +10,9 @@ import type { ChatParams } from './routes/chat';
 import type { ClassroomParams } from './routes/classroom';
 import type { CoachingParams } from './routes/coaching';
 import type { DiscussionParams } from './routes/discussion';
+import type { FamilyParams } from './routes/family';
+import type { GymParams } from './routes/gym';
+import type { LegalParams } from './routes/legal';
 import type { LibraryParams } from './routes/library';
 import type { OnboardingParams } from './routes/onboarding';
 import type { PathParams } from './routes/paths';
@@ -20,7 +23,10 @@ export type TabParamList = {
   Chat: undefined;
   Classroom: undefined;
   Assistant: undefined;
+  Family: undefined;
+  FamilyClasses: undefined;
   GymHome: undefined;
+  Resources: undefined;
   /** The schedule opens on the day of `addedClass`. */
   Schedule: { addedClass?: Pick<ClassResponse, 'id' | 'date'> } | undefined;
   /** `group` is "all", "inactive" or a cohort id. */
@@ -39,6 +45,9 @@ export type RootParamList = {
   ChatParams &
   CoachingParams &
   ClassroomParams &
+  FamilyParams &
+  GymParams &
+  LegalParams &
   LibraryParams &
   OnboardingParams &
   ScheduleParams &

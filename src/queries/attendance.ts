@@ -20,7 +20,7 @@ export function useClassRosters(date: IsoDate): UseQueryResult<ClassRosterRespon
 export function useMarkAttendance(): ApiMutation<typeof markAttendanceMutation> {
   return useMutation({
     ...markAttendanceMutation(),
-    meta: { invalidates: ['schedule'] },
+    meta: { invalidates: ['schedule', 'children'] },
     scope: { id: 'attendance' },
   });
 }

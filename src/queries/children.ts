@@ -1,20 +1,34 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useMutation,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { ChildResponse, GymChildResponse } from '@/api/generated';
+import type { FamilyChildResponse, GymChildResponse } from '@/api/generated';
 import {
+  createChildMutation,
+  deleteChildMutation,
   listChildrenOptions,
   listGymChildrenInfiniteOptions,
+  setChildRankMutation,
+  updateChildMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 
 import { cursorPagination, flattenPages, type PagedQuery } from './pagination';
+import type { ApiMutation } from './types';
 
-export function useChildren(): UseQueryResult<ChildResponse[]> {
-  return useQuery({ ...listChildrenOptions(), select: (list) => list.items });
+// Classes and rosters hold the names, belts and reservations of children.
+const meta = { invalidates: ['children', 'schedule'] };
+
+/** The only query with a parent's belt progress, so one refetch removes it from every screen. */
+export function useChildren(): UseQueryResult<FamilyChildResponse[]> {
+  return useQuery({
+    ...listChildrenOptions(),
+    select: (list) => list.items,
+    meta: { storage: 'always' },
+  });
 }
 
 /** Returns the children of every parent in the coach's gym. */
@@ -26,4 +40,20 @@ export function useGymChildren(search = ''): PagedQuery<GymChildResponse> {
     placeholderData: keepPreviousData,
     meta: search ? { storage: 'never' } : undefined,
   });
+}
+
+export function useCreateChild(): ApiMutation<typeof createChildMutation> {
+  return useMutation({ ...createChildMutation(), meta });
+}
+
+export function useUpdateChild(): ApiMutation<typeof updateChildMutation> {
+  return useMutation({ ...updateChildMutation(), meta });
+}
+
+export function useDeleteChild(): ApiMutation<typeof deleteChildMutation> {
+  return useMutation({ ...deleteChildMutation(), meta });
+}
+
+export function useSetChildRank(): ApiMutation<typeof setChildRankMutation> {
+  return useMutation({ ...setChildRankMutation(), meta });
 }

@@ -1,11 +1,19 @@
-import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import type { PersonResponse } from '@/api/generated';
+import type { PersonResponse, TimeZoneResponse } from '@/api/generated';
 import {
   createGymMutation,
   joinGymMutation,
   replaceInviteCodeMutation,
   listMembersInfiniteOptions,
+  listTimeZonesOptions,
+  updateGymMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 
 import { cursorPagination, flattenPages, type PagedQuery } from './pagination';
@@ -31,4 +39,23 @@ export function useMembers(search = ''): PagedQuery<PersonResponse> {
 
 export function useReplaceInviteCode(): ApiMutation<typeof replaceInviteCodeMutation> {
   return useMutation({ ...replaceInviteCodeMutation(), meta: { invalidates: ['me'] } });
+}
+
+export function useUpdateGym(): ApiMutation<typeof updateGymMutation> {
+  return useMutation({
+    ...updateGymMutation(),
+    // The start instants of classes, and so their reminders, follow the time zone.
+    meta: { invalidates: ['me', 'schedule'] },
+    // One scope runs quick successive changes in order.
+    scope: { id: 'updateGym' },
+  });
+}
+
+export function useTimeZones(search: string): UseQueryResult<TimeZoneResponse[]> {
+  return useQuery({
+    ...listTimeZonesOptions({ query: { search } }),
+    select: (list) => list.items,
+    placeholderData: keepPreviousData,
+    meta: { storage: 'never' },
+  });
 }

@@ -9,7 +9,7 @@ import {
 
 import type { ApiMutation } from './types';
 
-const meta = { invalidates: ['schedule'] };
+const meta = { invalidates: ['schedule', 'children'] };
 
 export function useReserveSpot(): ApiMutation<typeof reserveSpotMutation> {
   return useMutation({ ...reserveSpotMutation(), meta });

@@ -5,6 +5,7 @@ export const children = {
   ageValue: 'Age {{age}}',
   attendanceCount_one: '{{count}} class in the last 30 days',
   attendanceCount_other: '{{count}} classes in the last 30 days',
+  detailTitle: 'Child',
   edit: 'Edit name and age',
   editTitle: 'Edit child',
   formNotice: 'Only you and the coach see your child. The coach sets the belt and stripes.',
@@ -20,6 +21,7 @@ export const children = {
   saved: 'Changes saved',
   submit: 'Add child',
   title: 'Children',
+  view: 'View belt and attendance',
 };
 
 export const family = {
@@ -45,8 +47,8 @@ export const kids = {
   messageParent: 'Message parent',
   noResultsMessage: 'Check the spelling, or try the first name alone.',
   parent: 'Parent: {{name}}',
-  progressHidden: 'Parents see only the belt and stripes.',
-  progressShown: 'Parents see how close the next belt is.',
+  progressHidden: 'Parents see only belt and stripes.',
+  progressShown: 'Parents see the progress bar.',
   rankSaved: 'Rank saved for {{name}}',
   saveRank: 'Save rank',
   search: 'Search kids',

@@ -11,6 +11,7 @@ export * from './paths';
 export * from './errors';
 export * from './family';
 export * from './games';
+export * from './legal';
 export * from './planning';
 export * from './media';
 export * from './schedule';

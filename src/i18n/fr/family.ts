@@ -5,6 +5,7 @@ export const children = {
   ageValue: '{{age}} ans',
   attendanceCount_one: '{{count}} cours depuis 30 jours',
   attendanceCount_other: '{{count}} cours depuis 30 jours',
+  detailTitle: 'Enfant',
   edit: 'Modifier le nom et l’âge',
   editTitle: 'Modifier l’enfant',
   formNotice:
@@ -21,6 +22,7 @@ export const children = {
   saved: 'Modifications enregistrées',
   submit: 'Ajouter l’enfant',
   title: 'Enfants',
+  view: 'Voir la ceinture et les présences',
 };
 
 export const family = {
@@ -48,7 +50,7 @@ export const kids = {
   noResultsMessage: 'Vérifiez l’orthographe, ou essayez le prénom seul.',
   parent: 'Parent : {{name}}',
   progressHidden: 'Les parents ne voient que la ceinture et les barrettes.',
-  progressShown: 'Les parents voient si la prochaine ceinture approche.',
+  progressShown: 'Visible des parents.',
   rankSaved: 'Grade enregistré pour {{name}}',
   saveRank: 'Enregistrer le grade',
   search: 'Rechercher un enfant',
@@ -74,6 +76,6 @@ export const parentResources = {
   removed: 'Vidéo retirée des ressources. Elle reste dans votre bibliothèque.',
   saved: 'Ressources enregistrées',
   subscribersOnly: 'Masquée aux parents non abonnés',
-  title: 'Ressources pour parents',
+  title: 'Vidéos pour parents',
   tooMany: 'Choisissez au plus {{maxCount}} vidéos.',
 };

@@ -20,6 +20,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useMe } from '@/queries/me';
 import { useProgress } from '@/queries/progress';
 
+import { ChildrenSection } from './ChildrenSection';
 import { ProfilePhoto } from './ProfilePhoto';
 
 function TotalsCard(): ReactNode {
@@ -74,6 +75,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
             onPress={() => navigation.navigate('EditProfile')}
           />
         </Card>
+        <ChildrenSection />
         <TotalsCard />
         <ListCard>
           <ListRow

@@ -8,6 +8,9 @@ import { StackHeader } from '@/components/StackHeader';
 import { ScrollContent, Text } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 
+import { ChildrenSection } from './ChildrenSection';
+import { GymDetailsSection } from './GymDetailsSection';
+import { LegalSection } from './LegalSection';
 import { ModelConsentSection } from './ModelConsentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ReminderSection } from './ReminderSection';
@@ -20,10 +23,13 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<StackHeader title={t('account.settings')} />}>
       <ScrollContent>
         <ViewSwitcher />
+        <ChildrenSection />
+        <GymDetailsSection />
         <PreferencesSection />
         <ModelConsentSection />
         <ReminderSection />
         <SafetySection />
+        <LegalSection />
         <RestorePurchasesButton variant="secondary" icon="refresh" />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">

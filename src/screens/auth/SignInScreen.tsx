@@ -14,6 +14,8 @@ import { useRequestSignInCode } from '@/queries/auth';
 import { useAuthStore } from '@/stores/authSession';
 import { sizes, spacing } from '@/theme';
 
+import { LegalNotice } from './LegalNotice';
+
 const HERO_HEIGHT_FRACTION = 0.56;
 const MIN_HERO_HEIGHT = 300;
 
@@ -95,6 +97,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             isBusy={requestCode.isPending}
             onPress={sendCode}
           />
+          <LegalNotice />
         </Column>
       </KeyboardAwareScrollView>
     </Screen>

@@ -23,6 +23,7 @@ export function GymShortcuts(): ReactNode {
       label: t('challenges.shortTitle'),
       onPress: () => navigate('Challenges'),
     },
+    { icon: 'happy-outline', label: t('kids.title'), onPress: () => navigate('Kids') },
     {
       icon: 'trophy-outline',
       label: t('leaderboard.title'),

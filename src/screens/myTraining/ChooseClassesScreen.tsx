@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SeriesResponse } from '@/api/generated';
+import { EmptyTimetable } from '@/components/classes/EmptyTimetable';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -12,7 +13,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { useClassSeries } from '@/queries/classSeries';
 
 import { ClassPickSwitch } from './ClassPickSwitch';
-import { EmptyTimetable } from './EmptyTimetable';
 
 function WeeklyTimetable({ seriesList }: { seriesList: SeriesResponse[] }): ReactNode {
   const { t } = useTranslation();

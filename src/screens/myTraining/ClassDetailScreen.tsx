@@ -17,6 +17,7 @@ import {
   RowContent,
   ScrollContent,
 } from '@/components/ui';
+import { useActiveView } from '@/hooks/useActiveView';
 import { useNow } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { findReservation, getClassPhase } from '@/lib/classes';
@@ -54,6 +55,7 @@ function ClassDetail({ classSession }: { classSession: ClassResponse }): ReactNo
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { role } = useMe();
+  const { activeView } = useActiveView();
   const phase = getClassPhase(classSession, useNow());
   const reservation = findReservation(classSession);
   return (
@@ -61,17 +63,19 @@ function ClassDetail({ classSession }: { classSession: ClassResponse }): ReactNo
       <ClassSummaryCard classSession={classSession} phase={phase} />
       <GymTimeNotice />
       {phase === 'upcoming' && reservation && <ReservationCard reservation={reservation} />}
-      <ListCard>
-        <ClassPickSwitch
-          seriesId={classSession.seriesId}
-          isPicked={classSession.isPicked}
-          title={t('myTraining.oneOfMine')}
-          subtitle={t('classes.everyWeekday', {
-            weekday: formatter.formatDate(classSession.date, 'weekdayLong'),
-            time: formatter.formatTime(classSession.seriesStartTime),
-          })}
-        />
-      </ListCard>
+      {activeView !== 'family' && (
+        <ListCard>
+          <ClassPickSwitch
+            seriesId={classSession.seriesId}
+            isPicked={classSession.isPicked}
+            title={t('myTraining.oneOfMine')}
+            subtitle={t('classes.everyWeekday', {
+              weekday: formatter.formatDate(classSession.date, 'weekdayLong'),
+              time: formatter.formatTime(classSession.seriesStartTime),
+            })}
+          />
+        </ListCard>
+      )}
       {phase === 'upcoming' && role === 'parent' && (
         <ChildReservations classSession={classSession} />
       )}
@@ -84,8 +88,11 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
   const { classId } = route.params;
   const { t } = useTranslation();
   const { role } = useMe();
+  const { activeView } = useActiveView();
   const classQuery = useClass(classId);
   const classSession = getDisplayableData(classQuery);
+  // The footer books the adult. In the Family view it would be mistaken for booking a child.
+  const hasFooter = classSession && (activeView !== 'family' || findReservation(classSession));
   const rosterButton = classSession && role === 'coach' && (
     <IconButton
       icon="people-outline"
@@ -96,7 +103,7 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
   return (
     <Screen
       header={<StackHeader title={t('classes.class')} action={rosterButton} />}
-      footer={classSession && <ClassDetailAction classSession={classSession} />}
+      footer={hasFooter && <ClassDetailAction classSession={classSession} />}
     >
       <ScrollContent>
         <QueryView query={classQuery} skeleton={<CardSkeleton heights={[170, 90]} />}>

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse } from '@/api/generated';
 import { ClassAgenda } from '@/components/classes/ClassAgenda';
+import { EmptyTimetable } from '@/components/classes/EmptyTimetable';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
+import { NextWeekPrompt } from '@/components/classes/NextWeekPrompt';
 import { WeekPager } from '@/components/classes/WeekPager';
 import { WeekStrip } from '@/components/classes/WeekStrip';
 import { RecentSessions } from '@/components/RecentSessions';
@@ -19,23 +21,16 @@ import {
   ScrollContent,
   SegmentedControl,
 } from '@/components/ui';
-import { useNow } from '@/hooks/useClock';
-import { useGymToday } from '@/hooks/useGymToday';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
-import { getClassPhase, isOwnClass } from '@/lib/classes';
-import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/lib/dates';
+import { isOwnClass } from '@/lib/classes';
 import { usePrefetchNextWeek, useWeekClasses } from '@/queries/classes';
 import { useClassSeries } from '@/queries/classSeries';
-
-import { EmptyTimetable } from './EmptyTimetable';
 
 const FILTERS = ['filterMine', 'filterAll'] as const;
 
 export function MyTrainingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useGymToday();
-  const now = useNow();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('filterMine');
   const [selectedDate, selectDate] = useSelectedDate();
   const weekQuery = useWeekClasses(selectedDate);
@@ -68,25 +63,15 @@ export function MyTrainingScreen(): ReactNode {
         />
       );
     }
-    const weekStart = getWeekStart(selectedDate);
-    const isCurrentWeekOver =
-      weekStart === getWeekStart(today) &&
-      classes.every((item) => getClassPhase(item, now) !== 'upcoming');
     return (
       <>
         <ClassAgenda classes={classes} action={chooseAction} />
-        {(isEmpty || isCurrentWeekOver) && (
-          <EmptyState
-            compact
-            icon="calendar-outline"
-            title={t('myTraining.noneLeftTitle')}
-            message={t('myTraining.noneLeftMessage')}
-            action={{
-              label: t('myTraining.seeNextWeek'),
-              onPress: () => selectDate(addDays(weekStart, DAYS_PER_WEEK)),
-            }}
-          />
-        )}
+        <NextWeekPrompt
+          classes={classes}
+          message={t('myTraining.noneLeftMessage')}
+          selectedDate={selectedDate}
+          onSelectDate={selectDate}
+        />
         {isEmpty && <Button variant="text" size="small" {...chooseAction} />}
       </>
     );

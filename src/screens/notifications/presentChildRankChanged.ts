@@ -11,6 +11,6 @@ export function presentChildRankChanged(
     color: 'xp',
     title: t('children.rankNotification', { name: child.name }),
     body: `${t(`belts.${belt}`)} · ${t('rank.stripeCount', { count: stripes })}`,
-    openSubject: () => navigation.navigate('Profile'),
+    openSubject: () => navigation.navigate('ChildDetail', { childId: child.id }),
   };
 }

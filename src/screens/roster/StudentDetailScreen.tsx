@@ -3,48 +3,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FocusResponse } from '@/api/generated';
+import { MessageButton } from '@/components/MessageButton';
 import { ProgressSummaryCard } from '@/components/ProgressSummaryCard';
 import { Screen } from '@/components/Screen';
 import { SkillsCard } from '@/components/SkillsCard';
 import { StackHeader } from '@/components/StackHeader';
 import {
   CardSkeleton,
-  IconButton,
   ListCard,
   ListRow,
   QueryView,
   ScrollContent,
   SectionHeader,
 } from '@/components/ui';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getFocusLabel } from '@/i18n/focusLabel';
 import type { ScreenProps } from '@/navigation/types';
-import { useOpenDirectConversation } from '@/queries/conversations';
 import { useStudent } from '@/queries/students';
-import { showToast } from '@/stores/toast';
 
 import { RemoveMemberButton } from './RemoveMemberButton';
 import { StudentIdentityCard } from './StudentIdentityCard';
 import { StudentPaths } from './StudentPaths';
-
-function MessageButton({ studentId }: { studentId: string }): ReactNode {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const openConversation = useOpenDirectConversation();
-  return (
-    <IconButton
-      icon="chatbubble-outline"
-      label={t('roster.message')}
-      disabled={openConversation.isPending}
-      onPress={() =>
-        openConversation.mutate(studentId, {
-          onError: (error) => showToast(getErrorMessage(error), 'danger'),
-        })
-      }
-    />
-  );
-}
 
 function RecordLinks({ studentId }: { studentId: string }): ReactNode {
   const { t } = useTranslation();
@@ -103,7 +82,9 @@ export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): Re
       header={
         <StackHeader
           title={t('roster.member')}
-          action={studentQuery.data && <MessageButton studentId={studentId} />}
+          action={
+            studentQuery.data && <MessageButton memberId={studentId} label={t('roster.message')} />
+          }
         />
       }
     >

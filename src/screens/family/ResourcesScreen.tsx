@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
+import { Screen } from '@/components/Screen';
+import { TabHeader } from '@/components/TabHeader';
+import { Column, EmptyState, PageTitle, QueryList, Text } from '@/components/ui';
+import { useParentResources } from '@/queries/parentResources';
+
+import { ResourceRow } from './ResourceRow';
+
+export function ResourcesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const resourcesQuery = useParentResources();
+  return (
+    <Screen header={<TabHeader />}>
+      <QueryList
+        query={resourcesQuery}
+        header={
+          <Column>
+            <PageTitle title={t('tabs.resources')} />
+            <Text color="muted">{t('parentResources.intro')}</Text>
+          </Column>
+        }
+        skeleton={<VideoListSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="play"
+            title={t('parentResources.emptyTitle')}
+            message={t('parentResources.emptyMessage')}
+          />
+        }
+        renderItem={(video) => <ResourceRow video={video} />}
+      />
+    </Screen>
+  );
+}
