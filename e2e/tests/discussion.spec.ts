@@ -107,6 +107,25 @@ test('a reply that failed offline is kept across a relaunch', async ({ app }) =>
   await expect(app.getField('Your reply')).toHaveValue('Same here');
 });
 
+test('text typed while a reply is sending stays in the field', async ({ app, page }) => {
+  await createPost(coach);
+  await openDiscussion(app, student);
+  await app.tapControl('Reply');
+  await app.getField('Your reply').fill('Same here.');
+  await page.route(
+    '**/posts',
+    async (route) => {
+      await app.getField('Your reply').fill('Same here. Also');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await app.tapControl('Send');
+
+  await expect(app.getField('Your reply')).toHaveValue('Also');
+});
+
 test('an author edits a post', async ({ app }) => {
   await createPost(student);
   await openDiscussion(app, student);

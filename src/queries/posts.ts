@@ -84,8 +84,14 @@ export async function fetchPostStream(id: string): Promise<StreamResponse> {
 }
 
 /** `onCreated` also runs if the user has left the screen, so that a sent draft is always cleared. */
-export function useCreatePost(onCreated: () => void): ApiMutation<typeof createPostMutation> {
-  return useMutation({ ...createPostMutation(), meta, onSuccess: onCreated });
+export function useCreatePost(
+  onCreated: (sentText: string) => void,
+): ApiMutation<typeof createPostMutation> {
+  return useMutation({
+    ...createPostMutation(),
+    meta,
+    onSuccess: (_post, { body: request }) => onCreated(request.body),
+  });
 }
 
 export function useUpdatePost(): ApiMutation<typeof updatePostMutation> {

@@ -33,7 +33,14 @@ interface PostDraft {
 export function usePostDraft(coachId: string, parentPostId: string | undefined): PostDraft {
   const userId = useMe().id;
   const store = defineAccountValue<StoredDraft>(`postDraft:${parentPostId ?? coachId}`);
-  const mutation = useCreatePost(() => store.setValue(userId, undefined));
+  const mutation = useCreatePost(removeSentText);
+
+  /** Text that was typed after `sentText` while it was sending becomes the next draft. */
+  function removeSentText(sentText: string): void {
+    const { body, mentions } = store.getValue(userId) ?? EMPTY_VALUES;
+    const unsentText = body.startsWith(sentText) ? body.slice(sentText.length).trimStart() : '';
+    store.setValue(userId, unsentText ? { id: createId(), body: unsentText, mentions } : undefined);
+  }
 
   function storeDraft(changes: Partial<PostValues> = {}): StoredDraft {
     const draft = {
