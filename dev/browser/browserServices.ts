@@ -42,6 +42,14 @@ export function createBrowserServices(): Partial<Services> {
       return { content: blob.slice(offset, offset + length), release: () => undefined };
     },
     secureStorage: AsyncStorage,
+    deleteSharedFiles: () => undefined,
+    shareFile: async ({ name, mimeType, content }) => {
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+      link.download = name;
+      link.click();
+      URL.revokeObjectURL(link.href);
+    },
     shareText: async (text) => {
       await Clipboard.setStringAsync(text);
     },

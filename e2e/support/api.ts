@@ -80,3 +80,12 @@ export function saveLog(account: Account, fields = {}) {
   const body = { date: getDate(), durationMin: 60, rolls: [], ...fields };
   return callApi(account, 'PUT', `/training-logs/${randomUUID()}`, body);
 }
+
+/** Creates a student who logged one session and then left their gym. */
+export async function createFormerMember() {
+  const account = await createMember(await createCoach());
+  await saveLog(account);
+  const { gym } = await callApi(account, 'GET', '/me');
+  await callApi(account, 'DELETE', `/gyms/${gym.id}/membership`);
+  return account;
+}

@@ -2,7 +2,7 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { i18nOptions } from '@/i18n/options';
 
-import { createCoach, createMember, signIn } from './api';
+import { createCoach, createFormerMember, createMember, signIn } from './api';
 import type { AppDriver, Role } from './AppDriver';
 import { getSeededAccount } from './globalSetup';
 
@@ -11,7 +11,7 @@ export type Step = (app: AppDriver, t: TFunction) => Promise<unknown>;
 /** One screen or sheet, and the taps that reach it. Steps must not change seeded data. */
 export interface CatalogScreen {
   name: string;
-  account: 'student' | 'coach' | 'parent' | 'newUser' | 'signedOut';
+  account: 'student' | 'coach' | 'parent' | 'formerMember' | 'newUser' | 'signedOut';
   steps: Step[];
   /** The screen cannot be reached in an empty gym. */
   needsSeedData?: boolean;
@@ -48,6 +48,9 @@ export async function resolveAccount({ account }: CatalogScreen, isSeeded: boole
   if (account === 'newUser') {
     return signIn();
   }
+  if (account === 'formerMember') {
+    return createFormerMember();
+  }
   if (isSeeded) {
     return getSeededAccount(account);
   }
@@ -64,5 +67,5 @@ export async function runSteps(app: AppDriver, t: TFunction, steps: Step[]) {
 }
 
 export function hasEmptyVariant({ account, needsSeedData }: CatalogScreen) {
-  return !needsSeedData && account !== 'signedOut' && account !== 'newUser';
+  return !needsSeedData && ['student', 'coach', 'parent'].includes(account);
 }

@@ -23,6 +23,7 @@ from underhook.features.materials import router as materials
 from underhook.features.media import file_router as media_files
 from underhook.features.media import router as media
 from underhook.features.model_access import router as model_access
+from underhook.features.moderation import router as moderation
 from underhook.features.notifications import router as notifications
 from underhook.features.parent_resources import router as parent_resources
 from underhook.features.paths import router as paths
@@ -68,6 +69,7 @@ AUTHENTICATED_ROUTERS = [
     gyms.router,
     library.router,
     media.router,
+    moderation.router,
     notifications.router,
     progress.router,
     schedule.router,

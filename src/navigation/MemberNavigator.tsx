@@ -14,6 +14,7 @@ import { gymRoutes } from './routes/gym';
 import { legalRoutes } from './routes/legal';
 import { libraryRoutes } from './routes/library';
 import { pathRoutes } from './routes/paths';
+import { safetyRoutes } from './routes/safety';
 import { scheduleRoutes } from './routes/schedule';
 import { trainingRoutes } from './routes/training';
 import { Stack } from './Stack';
@@ -47,6 +48,7 @@ export function MemberNavigator(): ReactNode {
       {scheduleRoutes}
       {coachingRoutes}
       {trainingRoutes}
+      {safetyRoutes}
     </StackContainer>
   );
 }

@@ -28,7 +28,7 @@ function AccountNavigator(): ReactNode {
     return <StackContainer>{onboardingRoutes}</StackContainer>;
   }
   return (
-    <MeContext value={me}>
+    <MeContext key={me.gym.id} value={me}>
       <SocketProvider>
         <MemberNavigator />
       </SocketProvider>

@@ -16,6 +16,7 @@ import type { LegalParams } from './routes/legal';
 import type { LibraryParams } from './routes/library';
 import type { OnboardingParams } from './routes/onboarding';
 import type { PathParams } from './routes/paths';
+import type { SafetyParams } from './routes/safety';
 import type { ScheduleParams } from './routes/schedule';
 import type { TrainingParams } from './routes/training';
 
@@ -50,6 +51,7 @@ export type RootParamList = {
   LegalParams &
   LibraryParams &
   OnboardingParams &
+  SafetyParams &
   ScheduleParams &
   TrainingParams;
 

@@ -23,3 +23,7 @@ export async function writeEntries(userId: string, entries: OutboxEntry[]): Prom
   const storedOutbox: StoredOutbox = { version: FORMAT_VERSION, entries };
   await AsyncStorage.setItem(getStorageKey(userId), JSON.stringify(storedOutbox));
 }
+
+export async function deleteEntries(userId: string): Promise<void> {
+  await AsyncStorage.removeItem(getStorageKey(userId));
+}

@@ -4,6 +4,7 @@ import { unboundBilling } from './billing';
 import { createSentryCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { readFilePart } from './fileParts';
+import { deleteSharedFiles, shareFile } from './fileSharing';
 import { pickMedia } from './mediaPicker';
 import { lockOrientation } from './orientation';
 import { createDeviceReminderScheduler } from './reminderScheduler';
@@ -22,6 +23,8 @@ export function createDeviceServices(): Services {
     lockOrientation: (orientation) => lockOrientation(orientation),
     pickMedia: (purpose, source) => pickMedia(purpose, source),
     readFilePart: (uri, offset, length) => readFilePart(uri, offset, length),
+    deleteSharedFiles: () => deleteSharedFiles(),
+    shareFile: (file) => shareFile(file),
     secureStorage: deviceSecureStorage,
     shareText,
   };

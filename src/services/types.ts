@@ -4,6 +4,7 @@ import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './DeviceDateTimePicker';
 import type { FilePartReader } from './fileParts';
+import type { TextFile } from './fileSharing';
 import type { pickMedia } from './mediaPicker';
 import type { Orientation } from './orientation';
 import type { ReminderScheduler } from './reminderScheduler';
@@ -20,5 +21,7 @@ export interface Services {
   pickMedia: typeof pickMedia;
   readFilePart: FilePartReader;
   secureStorage: SecureStorage;
+  deleteSharedFiles: () => void;
+  shareFile: (file: TextFile) => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }

@@ -6,7 +6,7 @@ import type { SecureStorage } from '@/services/secureStorage';
 
 const STORAGE_KEY = 'authSession';
 
-type EndReason = 'signedOut' | 'expired';
+type EndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
 interface AuthState {
   session: AuthSessionResponse | null;

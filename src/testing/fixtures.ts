@@ -12,6 +12,8 @@ export function buildMe(fields: Partial<MeResponse> = {}): MeResponse {
     locale: 'en',
     activeView: 'student',
     weeklyGoal: 3,
+    formerGymName: null,
+    departureReason: null,
     gym: {
       id: 'northside',
       name: 'Northside BJJ',

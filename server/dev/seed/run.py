@@ -8,6 +8,7 @@ from dev.seed.discussions import seed_discussions
 from dev.seed.games import seed_games
 from dev.seed.gyms import seed_gyms
 from dev.seed.paths import seed_paths
+from dev.seed.reports import seed_reports
 from dev.seed.schedule import seed_schedule
 from dev.seed.training import seed_training_logs
 from dev.seed.videos import seed_gym_videos
@@ -28,6 +29,7 @@ async def seed_database(context: AppContext) -> None:
         await seed_paths(session, seed)
         await seed_challenges(session, context.services.media_storage, seed)
         await seed_discussions(session, context.services.media_storage, seed)
+        await seed_reports(session, seed)
         await seed_conversations(session, seed)
         await seed_coaching(session, seed)
     await seed_assistant(context, seed)

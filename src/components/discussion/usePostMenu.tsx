@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PostResponse } from '@/api/generated';
+import { ReportSheet } from '@/components/ReportSheet';
 import { ActionSheet, ConfirmSheet, type SheetAction } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { getFirstName } from '@/lib/text';
@@ -13,7 +14,7 @@ import { showToast } from '@/stores/toast';
 
 import { getPostKind } from './postKind';
 
-type SheetName = 'menu' | 'delete' | 'block';
+type SheetName = 'menu' | 'delete' | 'block' | 'report';
 
 interface PostSheetProps {
   post: PostResponse;
@@ -95,6 +96,11 @@ function MenuSheet({
           label: t(`discussion.${kind}.delete`),
           isDestructive: true,
           onPress: () => onOpenSheet('delete'),
+        },
+        !isOwn && {
+          icon: 'flag-outline',
+          label: t(`report.actions.${kind}`),
+          onPress: () => onOpenSheet('report'),
         },
         !isOwn && {
           icon: 'ban-outline',
@@ -181,6 +187,8 @@ export function usePostMenu(rootPost?: PostResponse): PostMenu {
             onClose={closeSheet}
           />
         );
+      case 'report':
+        return <ReportSheet kind={getPostKind(post)} subjectId={post.id} onClose={closeSheet} />;
       case 'delete':
         return (
           <DeleteSheet

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FeedbackResponse } from '@/api/generated';
+import { ReportButton } from '@/components/ReportSheet';
 import { Button, Column, Divider, Notice, Row, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useRequestAdvice } from '@/queries/feedback';
@@ -64,6 +65,7 @@ export function Advice({
         <Text flex variant="secondary" color="muted">
           {adviceStatus === 'generating' ? t('feedback.generating') : t('feedback.advice')}
         </Text>
+        {advice !== null && <ReportButton kind="advice" subjectId={id} />}
       </Row>
       {adviceStatus === 'generating' && <GeneratingSkeleton />}
       {advice !== null && <ModelText text={advice} />}

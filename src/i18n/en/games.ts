@@ -30,6 +30,7 @@ export const games = {
     'It leaves the Library and new plans. Classes and sessions that used it keep it, and you can restore it.',
   archiveTitle: 'Archive “{{title}}”?',
   byCoach: 'By {{name}}',
+  byFormerPartner: 'By a former partner',
   count_one: '{{count, number}} game',
   count_other: '{{count, number}} games',
   countLabel_one: 'game',

@@ -14,6 +14,7 @@ export * from './games';
 export * from './legal';
 export * from './planning';
 export * from './media';
+export * from './safety';
 export * from './schedule';
 export * from './training';
 export * from './vocabulary';

@@ -35,6 +35,7 @@ export const games = {
     'Il quitte la bibliothèque et les nouveaux plans. Les cours et les séances qui l’ont utilisé le gardent, et vous pouvez le restaurer.',
   archiveTitle: 'Archiver « {{title}} »?',
   byCoach: 'Par {{name}}',
+  byFormerPartner: 'Par un ancien partenaire',
   count_one: '{{count, number}} jeu',
   count_other: '{{count, number}} jeux',
   countLabel_one: 'jeu',

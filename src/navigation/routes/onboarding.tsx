@@ -4,6 +4,8 @@ import { CreateGymScreen } from '@/screens/onboarding/CreateGymScreen';
 import { JoinGymScreen } from '@/screens/onboarding/JoinGymScreen';
 import { OnboardingProfileScreen } from '@/screens/onboarding/OnboardingProfileScreen';
 
+import { deleteAccountRoute } from './safety';
+
 type OnboardingProfile = Pick<PersonResponse, 'displayName' | 'belt' | 'stripes'>;
 
 export type OnboardingParams = {
@@ -17,5 +19,6 @@ export const onboardingRoutes = (
     <Stack.Screen name="OnboardingProfile" getComponent={() => OnboardingProfileScreen} />
     <Stack.Screen name="JoinGym" getComponent={() => JoinGymScreen} />
     <Stack.Screen name="CreateGym" getComponent={() => CreateGymScreen} />
+    {deleteAccountRoute}
   </>
 );

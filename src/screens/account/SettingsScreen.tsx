@@ -11,6 +11,7 @@ import { ViewSwitcher } from '@/components/ViewSwitcher';
 import { ChildrenSection } from './ChildrenSection';
 import { GymDetailsSection } from './GymDetailsSection';
 import { LegalSection } from './LegalSection';
+import { MembershipSection } from './MembershipSection';
 import { ModelConsentSection } from './ModelConsentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ReminderSection } from './ReminderSection';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
         <ReminderSection />
         <SafetySection />
         <LegalSection />
+        <MembershipSection />
         <RestorePurchasesButton variant="secondary" icon="refresh" />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">

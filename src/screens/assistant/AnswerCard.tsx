@@ -5,6 +5,7 @@ import type { AssistantExchangeResponse } from '@/api/generated';
 import { AssistantMark } from '@/components/feedback/AssistantMark';
 import { MaterialRow } from '@/components/feedback/MaterialRow';
 import { ModelText } from '@/components/feedback/ModelText';
+import { ReportButton } from '@/components/ReportSheet';
 import { Card, Divider, Row, Text } from '@/components/ui';
 
 export function AnswerCard({ exchange }: { exchange: AssistantExchangeResponse }): ReactNode {
@@ -16,6 +17,7 @@ export function AnswerCard({ exchange }: { exchange: AssistantExchangeResponse }
         <Text flex variant="secondary" color="muted">
           {t('assistant.source', { count: exchange.sessionCount })}
         </Text>
+        <ReportButton kind="assistant_answer" subjectId={exchange.id} />
       </Row>
       <ModelText text={exchange.answer} />
       {exchange.materials.length > 0 && <Divider />}

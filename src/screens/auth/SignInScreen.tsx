@@ -42,7 +42,7 @@ function Hero(): ReactNode {
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasExpired = useAuthStore((state) => state.endReason === 'expired');
+  const endReason = useAuthStore((state) => state.endReason);
   const requestCode = useRequestSignInCode();
   const [email, setEmail] = useState('');
   const isEmailInvalid =
@@ -70,7 +70,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           <Text role="heading" variant="title">
             {t('auth.signIn')}
           </Text>
-          {hasExpired ? (
+          {endReason === 'accountDeleted' && (
+            <Notice tone="success" message={t('deleteAccount.done')} />
+          )}
+          {endReason === 'expired' ? (
             <Notice tone="warning" message={t('auth.sessionExpired')} />
           ) : (
             <Text color="muted">{t('auth.explanation')}</Text>

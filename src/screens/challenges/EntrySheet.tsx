@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChallengeEntryResponse } from '@/api/generated';
 import { BlockMemberSheet } from '@/components/BlockMemberSheet';
+import { ReportSheet } from '@/components/ReportSheet';
 import { ActionSheet, ConfirmSheet } from '@/components/ui';
 import { getFirstName } from '@/lib/text';
 import { useDeleteChallengeEntry } from '@/queries/challenges';
@@ -11,7 +12,7 @@ import { showToast } from '@/stores/toast';
 
 export interface EntrySelection {
   entry: ChallengeEntryResponse;
-  sheet: 'menu' | 'delete' | 'block';
+  sheet: 'menu' | 'delete' | 'block' | 'report';
 }
 
 interface EntrySheetProps extends EntrySelection {
@@ -35,6 +36,8 @@ export function EntrySheet({ entry, sheet, onOpenSheet, onClose }: EntrySheetPro
   switch (sheet) {
     case 'block':
       return <BlockMemberSheet member={entry.author} onClose={onClose} />;
+    case 'report':
+      return <ReportSheet kind="challenge_entry" subjectId={entry.id} onClose={onClose} />;
     case 'delete':
       return (
         <ConfirmSheet
@@ -62,6 +65,11 @@ export function EntrySheet({ entry, sheet, onOpenSheet, onClose }: EntrySheetPro
               label: t('challengeEntry.delete'),
               isDestructive: true,
               onPress: () => onOpenSheet('delete'),
+            },
+            !isOwn && {
+              icon: 'flag-outline',
+              label: t('report.actions.challenge_entry'),
+              onPress: () => onOpenSheet('report'),
             },
             !isOwn && {
               icon: 'ban-outline',

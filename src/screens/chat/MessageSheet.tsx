@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MessageResponse } from '@/api/generated';
 import { BlockMemberSheet } from '@/components/BlockMemberSheet';
+import { ReportSheet } from '@/components/ReportSheet';
 import { ActionSheet, ConfirmSheet, type SheetAction } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -20,7 +21,7 @@ import { QuotedMessage } from './QuotedMessage';
 import { ReactionPicker, ReactionsSheet } from './Reactions';
 import { isSent, type ThreadMessage } from './threadRows';
 
-type SheetName = 'actions' | 'block' | 'delete' | 'reactions';
+type SheetName = 'actions' | 'block' | 'delete' | 'reactions' | 'report';
 
 export interface MessageSelection {
   message: ThreadMessage;
@@ -90,6 +91,11 @@ function MessageActionSheet({
             onPress: () => onOpenSheet('delete'),
           },
         !isOwn && {
+          label: t('report.actions.message'),
+          icon: 'flag-outline',
+          onPress: () => onOpenSheet('report'),
+        },
+        !isOwn && {
           label: t('blocks.block.action', { name: getFirstName(sender.displayName) }),
           icon: 'ban-outline',
           isDestructive: true,
@@ -142,6 +148,8 @@ export function MessageSheet(props: MessageSheetProps): ReactNode {
       return <BlockMemberSheet member={message.sender} onClose={onClose} />;
     case 'delete':
       return <DeleteMessageSheet {...props} />;
+    case 'report':
+      return <ReportSheet kind="message" subjectId={message.id} onClose={onClose} />;
     case 'reactions':
       return isSent(message) && <ReactionsSheet message={message} onClose={onClose} />;
   }

@@ -37,7 +37,11 @@ function GameCover({ game }: { game: GameDetailResponse }): ReactNode {
       <Column justify="flex-end" gap="xs" style={styles.cover}>
         <MatArtwork hue={deriveHue(game.system)} />
         <GradientFill name="videoScrim" radius={radii.card} />
-        <Text variant="label">{t('games.byCoach', { name: game.ownerName })}</Text>
+        <Text variant="label">
+          {game.ownerName
+            ? t('games.byCoach', { name: game.ownerName })
+            : t('games.byFormerPartner')}
+        </Text>
         <Text role="heading" variant="title">
           {game.title}
         </Text>

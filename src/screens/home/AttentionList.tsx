@@ -6,10 +6,16 @@ import type { DashboardResponse } from '@/api/generated';
 import { IconTile, ListCard, ListRow, SectionHeader } from '@/components/ui';
 
 export function AttentionList({ dashboard }: { dashboard: DashboardResponse }): ReactNode {
-  const { topStruggle, unansweredCheckInCount, inactiveCount, inactiveStudents } = dashboard;
+  const { topStruggle, openReportCount, unansweredCheckInCount, inactiveCount, inactiveStudents } =
+    dashboard;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!topStruggle && unansweredCheckInCount === 0 && inactiveCount === 0) {
+  if (
+    !topStruggle &&
+    openReportCount === 0 &&
+    unansweredCheckInCount === 0 &&
+    inactiveCount === 0
+  ) {
     return null;
   }
   const inactiveNames = inactiveStudents.map((student) => student.displayName).join(', ');
@@ -17,6 +23,13 @@ export function AttentionList({ dashboard }: { dashboard: DashboardResponse }): 
     <>
       <SectionHeader title={t('dashboard.attention')} />
       <ListCard>
+        {openReportCount > 0 && (
+          <ListRow
+            leading={<IconTile name="flag" color="danger" />}
+            title={t('reportQueue.openCount', { count: openReportCount })}
+            onPress={() => navigation.navigate('Reports')}
+          />
+        )}
         {unansweredCheckInCount > 0 && (
           <ListRow
             leading={<IconTile name="pulse" />}

@@ -23,6 +23,7 @@ import {
 } from './presentCoaching';
 import { presentPartnerLinked } from './presentPartnerLinked';
 import { presentPostMentioned, presentPostReplied } from './presentPostNotifications';
+import { presentReportReceived } from './presentReportReceived';
 
 function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presentation {
   return {
@@ -74,6 +75,8 @@ export function presentNotification(
       return presentRankChanged(content, context);
     case 'membership_ended':
       return presentMembershipEnded(content, context);
+    case 'report_received':
+      return presentReportReceived(context);
     case 'member_joined':
       return presentMemberJoined(context);
   }

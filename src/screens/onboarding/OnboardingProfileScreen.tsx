@@ -4,23 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Role } from '@/api/generated';
 import { JoinGymRequestSchema } from '@/api/generated/schemas.gen';
+import { AccountDataSection } from '@/components/accountData/AccountDataSection';
 import { type Rank, RankPicker } from '@/components/RankPicker';
 import { Screen } from '@/components/Screen';
 import {
   Button,
   ChoiceCard,
-  Column,
   Field,
   FormContent,
   FormTextField,
   type IconName,
   IconTile,
-  Text,
 } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useMeQuery } from '@/queries/me';
 
 import { OnboardingHeader } from './OnboardingHeader';
+import { OnboardingIntroduction } from './OnboardingIntroduction';
 
 const ROLE_ICONS: Record<Role, IconName> = {
   student: 'body-outline',
@@ -70,12 +70,7 @@ export function OnboardingProfileScreen({
       }
     >
       <FormContent>
-        <Column gap="xs">
-          <Text role="heading" variant="title">
-            {t('onboarding.title')}
-          </Text>
-          <Text color="muted">{t('onboarding.subtitle')}</Text>
-        </Column>
+        <OnboardingIntroduction />
         <FormTextField
           control={control}
           name="displayName"
@@ -110,6 +105,7 @@ export function OnboardingProfileScreen({
             render={({ field }) => <RankPicker value={field.value} onChange={field.onChange} />}
           />
         )}
+        <AccountDataSection />
       </FormContent>
     </Screen>
   );

@@ -21,6 +21,12 @@ class ActiveView(StrEnum):
     FAMILY = auto()
 
 
+class DepartureReason(StrEnum):
+    LEFT = auto()
+    REMOVED = auto()
+    GYM_CLOSED = auto()
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
@@ -38,6 +44,9 @@ class User(Base):
         ForeignKey("gyms.id", ondelete="SET NULL", use_alter=True)
     )
     joined_gym_at: Mapped[datetime | None]
+    # Both are set from the end of one membership until the start of the next.
+    former_gym_name: Mapped[str | None]
+    departure_reason: Mapped[DepartureReason | None]
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     active_view: Mapped[ActiveView] = mapped_column(default=ActiveView.STUDENT)
     belt: Mapped[AdultBelt | None]

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, EmailStr, Field
 from underhook.core.enums import AdultBelt, Locale
 from underhook.core.schemas import ApiModel, SingleLineText, TypedCode, build_text_validator
 from underhook.core.text import clean_single_line_text
-from underhook.features.accounts.models import ActiveView, Role
+from underhook.features.accounts.models import ActiveView, DepartureReason, Role
 
 EmailAddress = Annotated[
     EmailStr,
@@ -58,6 +58,8 @@ class UserResponse(PersonResponse):
     locale: Locale
     active_view: ActiveView
     weekly_goal: int
+    former_gym_name: str | None = Field(description="Null unless the user is between gyms")
+    departure_reason: DepartureReason | None
 
 
 class MeResponse(UserResponse):

@@ -12,6 +12,7 @@ from underhook.core.text import normalize_search_text
 from underhook.features.accounts.models import (
     ActiveView,
     AuthSession,
+    DepartureReason,
     Gym,
     RateLimitEvent,
     Role,
@@ -72,13 +73,17 @@ def set_photo(user: User, photo_id: UUID | None) -> None:
 def set_membership(user: User, gym_id: UUID, role: Role) -> None:
     user.gym_id = gym_id
     user.joined_gym_at = get_utc_now()
+    user.former_gym_name = None
+    user.departure_reason = None
     user.role = role
     user.active_view = DEFAULT_VIEW_BY_ROLE[role]
 
 
-def clear_membership(user: User) -> None:
+def clear_membership(user: User, gym: Gym, reason: DepartureReason) -> None:
     user.gym_id = None
     user.joined_gym_at = None
+    user.former_gym_name = gym.name
+    user.departure_reason = reason
 
 
 def set_streak(user: User, streak_days: int, last_training_date: date | None) -> None:
@@ -120,6 +125,11 @@ async def update_me(session: AsyncSession, user_id: UUID, changes: UpdateMeReque
     user.locale = changes.locale or user.locale
     user.active_view = changes.active_view or user.active_view
     user.weekly_goal = changes.weekly_goal or user.weekly_goal
+
+
+async def delete_user(session: AsyncSession, user: User) -> None:
+    await session.execute(delete(SignInCode).where(SignInCode.email == user.email))
+    await session.execute(delete(User).where(User.id == user.id))
 
 
 async def delete_expired_auth_records(context: AppContext) -> None:

@@ -86,3 +86,7 @@ async def list_exchanges(
 
 async def clear_exchanges(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(AssistantExchange).where(AssistantExchange.user_id == user_id))
+
+
+async def delete_exchange(session: AsyncSession, user_id: UUID, exchange_id: UUID) -> None:
+    await session.execute(delete(AssistantExchange).filter_by(user_id=user_id, id=exchange_id))

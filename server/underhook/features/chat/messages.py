@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_utc_now
@@ -96,6 +96,19 @@ async def erase_message(
     message.revision += 1
     await session.execute(delete(Reaction).where(Reaction.message_id == message.id))
     await publish_message(session, conversation, message, MESSAGE_UPDATED)
+
+
+async def erase_message_by_id(session: AsyncSession, message_id: UUID) -> None:
+    """Erase a message, if it exists, for a moderator who need not be a participant."""
+    conversation = await session.scalar(
+        select(Conversation)
+        .join(Message)
+        .where(Message.id == message_id)
+        .with_for_update(key_share=True, of=Conversation)
+    )
+    message = await session.get(Message, message_id)
+    if conversation and message:
+        await erase_message(session, conversation, message)
 
 
 async def set_reaction(

@@ -50,6 +50,7 @@ class DashboardResponse(ApiModel):
     student_count: int
     inactive_count: int
     unanswered_check_in_count: int
+    open_report_count: int
     top_struggle: TopStruggleResponse | None
     recent_students: list[StudentResponse]
     inactive_students: list[PersonResponse]

@@ -22,6 +22,7 @@ from underhook.features.dashboard.schemas import (
 from underhook.features.focus.service import list_focus_history
 from underhook.features.games.models import Game
 from underhook.features.library.models import Video
+from underhook.features.moderation.service import count_open_reports
 from underhook.features.notifications.contents import RankChangedContent
 from underhook.features.notifications.service import notify_users
 from underhook.features.progress.service import get_progress, list_skills
@@ -75,6 +76,7 @@ async def get_dashboard(session: AsyncSession, coach: Member) -> DashboardRespon
         student_count=student_count,
         inactive_count=inactive_count,
         unanswered_check_in_count=await count_unanswered_check_ins(session, coach),
+        open_report_count=await count_open_reports(session, coach),
         top_struggle=await find_top_struggle(session, recent_logs),
         recent_students=recent_students.items,
         inactive_students=[PersonResponse.model_validate(user) for user in inactive_users],

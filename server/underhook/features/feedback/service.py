@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.pagination import Page, PageRequest, fetch_page
@@ -92,3 +92,7 @@ async def request_advice(session: AsyncSession, log: TrainingLog) -> None:
     await require_model_consent(session, log.user_id)
     if not await list_generating_log_ids(session, [log.id]):
         enqueue_job(session, JobKind.GENERATE_ADVICE, log.id)
+
+
+async def delete_advice(session: AsyncSession, log_id: UUID) -> None:
+    await session.execute(delete(Feedback).where(Feedback.log_id == log_id))

@@ -28,7 +28,8 @@ class Game(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
-    owner_coach_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # Null if the coach deleted their account while another gym used the game.
+    owner_coach_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     title: Mapped[str]
     description: Mapped[str]
     system: Mapped[System]

@@ -47,7 +47,7 @@ class GameSummary(ApiModel):
 
 
 class GameResponse(GameSummary):
-    owner_coach_id: UUID
+    owner_coach_id: UUID | None
     description: str
     win_conditions: list[str]
     tags: list[str]
@@ -56,7 +56,7 @@ class GameResponse(GameSummary):
 
 
 class GameDetailResponse(GameResponse):
-    owner_name: str
+    owner_name: str | None
     is_used: bool = Field(description="Deleting a used game archives it")
     is_plannable: bool = Field(description="Whether the caller may add the game to a class")
 

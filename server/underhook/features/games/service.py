@@ -2,7 +2,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -64,7 +64,7 @@ async def get_game(session: AsyncSession, member: Member, game_id: UUID) -> Game
             exists().where(GameUsage.game_id == Game.id),
             access.build_plannable_game_filter(member),
         )
-        .join(User, User.id == Game.owner_coach_id)
+        .outerjoin(User, User.id == Game.owner_coach_id)
         .where(Game.id == game_id, access.build_openable_game_filter(member))
     )
     row = result.one_or_none()
@@ -117,3 +117,18 @@ async def record_usage(session: AsyncSession, gym_id: UUID, game_ids: Collection
         # A fixed row order keeps concurrent inserts from deadlocking.
         rows = [{"game_id": game_id, "gym_id": gym_id} for game_id in sorted(game_ids)]
         await session.execute(insert(GameUsage).on_conflict_do_nothing(), rows)
+
+
+async def disown_shared_games(session: AsyncSession, coach_id: UUID, own_gym_id: UUID) -> None:
+    """Archive the coach's games that another gym has used, so that they outlast the account."""
+    is_shared = exists().where(GameUsage.game_id == Game.id, GameUsage.gym_id != own_gym_id)
+    await session.execute(
+        update(Game)
+        .where(Game.owner_coach_id == coach_id, is_shared)
+        .values(owner_coach_id=None, is_archived=True)
+    )
+
+
+async def delete_unused_ownerless_games(session: AsyncSession) -> None:
+    is_used = exists().where(GameUsage.game_id == Game.id)
+    await session.execute(delete(Game).where(Game.owner_coach_id.is_(None), ~is_used))

@@ -24,6 +24,10 @@ class PartnerLinkedContent(ApiModel):
     kind: Literal["partner_linked"] = "partner_linked"
 
 
+class ReportReceivedContent(ApiModel):
+    kind: Literal["report_received"] = "report_received"
+
+
 class NotifiedClass(ApiModel):
     """A class as it was when the notification was created."""
 
@@ -149,6 +153,7 @@ NotificationContent = (
     | MemberJoinedContent
     | MembershipEndedContent
     | PartnerLinkedContent
+    | ReportReceivedContent
     | SeriesEndedContent
     | WaitlistPromotedContent
     | FocusAssignedContent

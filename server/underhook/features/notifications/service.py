@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -86,3 +86,13 @@ async def mark_notifications_read(
         )
         .values(read_at=get_utc_now())
     )
+
+
+async def delete_notifications(session: AsyncSession, user_ids: Collection[UUID]) -> None:
+    await session.execute(delete(Notification).where(Notification.user_id.in_(user_ids)))
+
+
+async def delete_classroom_notifications(session: AsyncSession, coach_id: UUID) -> None:
+    """Delete every user's notifications about threads in the classroom of `coach_id`."""
+    is_about_classroom = Notification.content["coach_id"].as_string() == str(coach_id)
+    await session.execute(delete(Notification).where(is_about_classroom))
