@@ -8,6 +8,7 @@ import { screens as discussion } from './discussion';
 import { screens as family } from './family';
 import { screens as library } from './library';
 import { screens as paths } from './paths';
+import { screens as safety } from './safety';
 import { screens as schedule } from './schedule';
 import { screens as settings } from './settings';
 import { screens as training } from './training';
@@ -22,6 +23,7 @@ export const SCREENS_BY_AREA = {
   chat,
   family,
   library,
+  safety,
   schedule,
   coaching,
   settings,

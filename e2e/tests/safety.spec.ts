@@ -124,7 +124,7 @@ test('a reported post reaches the queue', async ({ app }) => {
   await openClassroom(app, student);
   await app.tapControl('Discussion', 'tab');
 
-  await app.tapControl(/options.*Camille Roy/i);
+  await app.tapControl(/, Post by Camille Roy$/);
   await app.tapControl(/^Report post/);
   await app.tapControl('Spam', 'radio');
   await app.tapControl('Send report');

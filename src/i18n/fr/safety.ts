@@ -43,11 +43,11 @@ export const deleteAccount = {
     'Tout ce qui est enregistré sous {{email}} est supprimé maintenant, avec les brouillons sur ce téléphone. Cette action est irréversible.',
   confirmTitle: 'Supprimer votre compte?',
   content: 'Tout ce que vous avez partagé',
-  contentDetail: 'Messages, publications, bilans, photos et vidéos',
+  contentDetail: 'Messages, publications, suivis, photos et vidéos',
   done: 'Votre compte et ses données ont été supprimés.',
   gymCloses: '{{gymName}} fermera',
   gymContent:
-    'Son horaire, ses conversations, sa bibliothèque, ses parcours et sa salle de cours sont supprimés, et les abonnés perdent leur accès. Un club partenaire garde les jeux qu’il a utilisés.',
+    'Son horaire, ses conversations, sa bibliothèque, ses parcours et son académie sont supprimés, et les abonnés perdent leur accès. Un club partenaire garde les jeux qu’il a utilisés.',
   gymMembers:
     'Les membres gardent leur journal, leurs XP, leur série et les profils de leurs enfants, et sont invités à rejoindre un autre club.',
   introduction: 'La suppression du compte est immédiate et définitive. Voici ce qui disparaît.',
