@@ -11,6 +11,7 @@ from underhook.features.account_data.sections.expressions import (
 )
 from underhook.features.accounts.models import Gym, User
 from underhook.features.challenges.models import Challenge
+from underhook.features.check_ins.models import CheckIn
 from underhook.features.classroom.models import (
     Classroom,
     ClassroomCategory,
@@ -145,6 +146,11 @@ COACHING_SECTIONS: dict[str, Statement] = {
         select(Cohort.name, nest_values("members", COHORT_MEMBERS)).where(
             Cohort.gym_id == OWNED_GYM_ID
         )
+    ),
+    "checkInReplies": (
+        select(
+            CheckIn.replied_at, select_user_name("student", CheckIn.user_id), CheckIn.reply_text
+        ).where(CheckIn.gym_id == OWNED_GYM_ID, CheckIn.reply_text.is_not(None))
     ),
     "assignedFocus": (
         select(
