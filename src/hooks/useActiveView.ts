@@ -8,8 +8,6 @@ const VIEWS_BY_ROLE: Record<Role, ActiveView[]> = {
   parent: ['student', 'family'],
 };
 
-const storedView = defineAccountValue<ActiveView>('activeView');
-
 interface ActiveViewState {
   activeView: ActiveView;
   availableViews: ActiveView[];
@@ -21,6 +19,8 @@ export function useActiveView(): ActiveViewState {
   const me = useMe();
   const updateMe = useUpdateMe();
   const availableViews = VIEWS_BY_ROLE[me.role];
+  // Stored per gym, because the user can have another role in their next gym.
+  const storedView = defineAccountValue<ActiveView>(`activeView:${me.gym.id}`);
   const chosenView = storedView.useValue(me.id) ?? me.activeView;
 
   return {
