@@ -2,8 +2,8 @@ export const accountData = {
   export: 'Export my data',
   exportHint: 'One file with everything you’ve logged and written',
   exporting: 'Preparing your file',
-  exportUnsynced_one: '{{count}} entry hasn’t synced and won’t be in the file',
-  exportUnsynced_other: '{{count}} entries haven’t synced and won’t be in the file',
+  exportUnsynced_one: 'Leaves out {{count}} entry that hasn’t synced yet',
+  exportUnsynced_other: 'Leaves out {{count}} entries that haven’t synced yet',
   title: 'Your account',
 };
 
