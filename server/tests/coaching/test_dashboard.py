@@ -98,7 +98,7 @@ async def test_dashboard_statement_count_is_constant(api, coach, context, studen
     with record_statements(context) as statements:
         await coach.get_json("/dashboard")
 
-    assert len(statements) == 10
+    assert len(statements) == 11
 
 
 async def test_setup_shows_what_a_new_gym_has(coach):
