@@ -33,7 +33,7 @@ export const family = {
   emptyMessage: 'Suivez sa ceinture et ses présences, et réservez ses cours.',
   emptyTitle: 'Ajoutez votre premier enfant',
   filterAll: 'Tous les cours',
-  filterKids: 'Cours pour enfants',
+  filterKids: 'Pour enfants',
   nextClass: 'Prochain cours',
   noClassBooked: 'Aucun cours réservé',
   noClassMessage: 'Réservez une place dans l’horaire.',
