@@ -4,6 +4,7 @@ import { CardSkeleton, QueryView } from '@/components/ui';
 import { useDashboard } from '@/queries/dashboard';
 
 import { AttentionList } from './AttentionList';
+import { DeferredContent } from './DeferredContent';
 import { GymShortcuts } from './GymShortcuts';
 import { LatestSummaryCard } from './LatestSummaryCard';
 import { SetupChecklist } from './SetupChecklist';
@@ -20,7 +21,9 @@ export function CoachDashboard(): ReactNode {
         {(dashboard) => (
           <>
             <AttentionList dashboard={dashboard} />
-            <StudentGrid dashboard={dashboard} />
+            <DeferredContent>
+              <StudentGrid dashboard={dashboard} />
+            </DeferredContent>
           </>
         )}
       </QueryView>

@@ -7,7 +7,6 @@ import { ScrollContent } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
 
 import { CoachDashboard } from './CoachDashboard';
-
 import { GymTodayClasses } from './GymTodayClasses';
 
 export function GymHomeScreen(): ReactNode {

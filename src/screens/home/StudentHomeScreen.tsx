@@ -9,6 +9,7 @@ import { useProgress } from '@/queries/progress';
 
 import { ContinuePathCard } from './ContinuePathCard';
 import { CurrentChallengeCard } from './CurrentChallengeCard';
+import { DeferredContent } from './DeferredContent';
 import { FocusCard } from './FocusCard';
 import { LogSessionCard } from './LogSessionCard';
 import { ProgressCard } from './ProgressCard';
@@ -29,9 +30,11 @@ export function StudentHomeScreen(): ReactNode {
         <StudentTodayClasses />
         <StudentShortcuts />
         <FocusCard />
-        <CurrentChallengeCard />
-        <ContinuePathCard />
-        <RecentSessions maxCount={2} />
+        <DeferredContent>
+          <CurrentChallengeCard />
+          <ContinuePathCard />
+          <RecentSessions maxCount={2} />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

@@ -1,9 +1,11 @@
 """Bearer tokens. A token names an auth session, whose row decides whether it is still valid."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,8 +19,9 @@ AUDIENCE = "underhook:api"
 IDLE_TIMEOUT = timedelta(days=90)
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 async def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
@@ -26,12 +29,14 @@ async def issue_token(session: AsyncSession, settings: Settings, user_id: UUID) 
     session.add(auth_session)
     await session.flush()
     claims = {"sid": str(auth_session.id), "aud": AUDIENCE}
-    return jwt.encode(claims, load_signing_key(settings))
+    return jwt.encode(claims, load_signing_key(settings.token_secret))
 
 
 def decode_auth_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [ALGORITHM], audience=AUDIENCE)
+        claims = jwt.decode(
+            token, load_signing_key(settings.token_secret), [ALGORITHM], audience=AUDIENCE
+        )
     except jwt.InvalidTokenError as error:
         raise ApiError(401, ErrorCode.UNAUTHENTICATED, "Bearer token is invalid") from error
     return UUID(claims["sid"])
