@@ -1,7 +1,11 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { SCREENS_BY_AREA } from '../screens';
+import { PROJECT_DIRECTORY } from '../support/baseConfig';
 import {
   type CatalogScreen,
   createTranslator,
@@ -60,3 +64,15 @@ for (const [area, screens] of Object.entries(SCREENS_BY_AREA)) {
     }
   }
 }
+
+test('every route has an entry in the screen catalog', () => {
+  const routesDirectory = path.join(PROJECT_DIRECTORY, 'src', 'navigation', 'routes');
+  const routeNames = readdirSync(routesDirectory).flatMap((fileName) =>
+    readFileSync(path.join(routesDirectory, fileName), 'utf8').match(/(?<=name=")\w+/g),
+  );
+  const catalogNames = Object.values(SCREENS_BY_AREA)
+    .flat()
+    .map(({ name }) => name.split('-')[0]);
+
+  expect(routeNames.filter((name) => !catalogNames.includes(name))).toEqual([]);
+});
