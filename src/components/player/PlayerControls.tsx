@@ -24,7 +24,7 @@ export interface PlayerControlsProps {
   chapters: Chapter[];
   isFullScreen: boolean;
   onToggleFullScreen: () => void;
-  /** Undefined where the device has no picture in picture. */
+  /** Undefined where picture in picture is unavailable. */
   onPictureInPicture?: () => void;
   onNext?: () => void;
 }

@@ -1,17 +1,17 @@
 import { type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, Row } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/stores/toast';
 
 import { PlayerError } from './playbackState';
 import { PlayerControls, type PlayerControlsProps } from './PlayerControls';
 import { PlayerMessage } from './PlayerMessage';
+import { usePictureInPicture } from './usePictureInPicture';
 
 interface PlayerStageProps extends Omit<PlayerControlsProps, 'onPictureInPicture'> {
   player: VideoPlayer;
@@ -23,12 +23,10 @@ export function PlayerStage({ player, poster, ...controlProps }: PlayerStageProp
   const { playback, isFullScreen, onToggleFullScreen } = controlProps;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { isPictureInPictureSupported } = useServices();
   const viewRef = useRef<VideoView>(null);
-  const [supportsPictureInPicture] = useState(isPictureInPictureSupported);
+  const pictureInPicture = usePictureInPicture(playback, isFullScreen);
   const streamUrl = useStore(playback.store, (state) => state.streamUrl);
   const hasStarted = useStore(playback.store, (state) => state.hasStarted);
-  const isPlaying = useStore(playback.store, (state) => state.isPlaying);
   const isMirrored = useStore(playback.store, (state) => state.isMirrored);
   const error = useStore(playback.store, (state) => state.error);
 
@@ -53,8 +51,7 @@ export function PlayerStage({ player, poster, ...controlProps }: PlayerStageProp
             // Android's default SurfaceView ignores the mirror transform and rounded corners.
             surfaceType="textureView"
             playsInline
-            allowsPictureInPicture
-            startsPictureInPictureAutomatically={isPlaying}
+            {...pictureInPicture.viewProps}
             allowsVideoFrameAnalysis={false}
             onFirstFrameRender={() => playback.syncPlayer()}
             style={styles.view}
@@ -83,7 +80,7 @@ export function PlayerStage({ player, poster, ...controlProps }: PlayerStageProp
       ) : (
         <PlayerControls
           {...controlProps}
-          onPictureInPicture={supportsPictureInPicture ? startPictureInPicture : undefined}
+          onPictureInPicture={pictureInPicture.isAvailable ? startPictureInPicture : undefined}
         />
       )}
     </>
