@@ -37,6 +37,7 @@ export function createBrowserServices(): Partial<Services> {
       const [asset] = (await getDocumentAsync(options)).assets ?? [];
       return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? 0 } : null;
     },
+    deletePickedFile: ({ uri }) => URL.revokeObjectURL(uri),
     readFilePart: async (uri, offset, length) => {
       const blob = await (await fetch(uri)).blob();
       return { content: blob.slice(offset, offset + length), release: () => undefined };

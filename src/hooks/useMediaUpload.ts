@@ -27,7 +27,7 @@ export function useMediaUpload(
   purpose: MediaPurpose,
   onUploaded?: (media: MediaResponse) => void,
 ): MediaUpload {
-  const { readFilePart } = useServices();
+  const { deletePickedFile, readFilePart } = useServices();
   const [upload, setUpload] = useState<FileUpload>();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [progress, setProgress] = useState<UploadProgress>({ sentBytes: 0 });
@@ -44,11 +44,12 @@ export function useMediaUpload(
       (media) => {
         setProgress({ sentBytes: upload.file.sizeBytes, media });
         handleUploaded(media);
+        deletePickedFile(upload.file);
       },
       (error: unknown) => !signal.aborted && setProgress({ sentBytes: 0, error }),
     );
     return () => controller.abort();
-  }, [upload, attemptIndex, readFilePart]);
+  }, [upload, attemptIndex, deletePickedFile, readFilePart]);
 
   const isUnfinished = upload !== undefined && !progress.media;
 
@@ -56,6 +57,7 @@ export function useMediaUpload(
     // The form may still hold the id of a finished upload, so that one is left to expire.
     if (isUnfinished) {
       releaseUpload(upload.mediaId);
+      deletePickedFile(upload.file);
     }
     setUpload(nextUpload);
     setProgress({ sentBytes: 0 });

@@ -96,7 +96,7 @@ interface VideoUploader {
 
 export function useVideoUploader(): VideoUploader {
   const { t } = useTranslation();
-  const { readFilePart } = useServices();
+  const { deletePickedFile, readFilePart } = useServices();
   const queryClient = useQueryClient();
   const userId = useMe().id;
 
@@ -111,9 +111,10 @@ export function useVideoUploader(): VideoUploader {
     await invalidateTags(queryClient, VIDEO_TAGS);
   }
 
-  function removeDraft(videoId: string): void {
+  function removeDraft({ videoId, upload }: VideoDraft): void {
     storedDrafts.setValue(userId, listOtherDrafts(userId, videoId));
     abortAttempt(videoId);
+    deletePickedFile(upload.file);
   }
 
   async function submitDraft(draft: VideoDraft): Promise<void> {
@@ -126,7 +127,7 @@ export function useVideoUploader(): VideoUploader {
     const unsubscribe = useAuthStore.subscribe(() => abortAttempt(videoId));
     try {
       await runWithWakeLock(videoId, () => sendDraft(draft, controller));
-      removeDraft(videoId);
+      removeDraft(draft);
       showToast(t('upload.finished', { title: body.title }));
     } catch (error) {
       if (!controller.signal.aborted) {
@@ -141,7 +142,7 @@ export function useVideoUploader(): VideoUploader {
   return {
     submitDraft,
     discardDraft: (draft) => {
-      removeDraft(draft.videoId);
+      removeDraft(draft);
       releaseUpload(draft.upload.mediaId);
     },
   };

@@ -5,7 +5,7 @@ import { createSentryCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { readFilePart } from './fileParts';
 import { deleteSharedFiles, shareFile } from './fileSharing';
-import { pickMedia } from './mediaPicker';
+import { deletePickedFile, pickMedia } from './mediaPicker';
 import { lockOrientation } from './orientation';
 import { createDeviceReminderScheduler } from './reminderScheduler';
 import { deviceSecureStorage } from './secureStorage';
@@ -22,6 +22,7 @@ export function createDeviceServices(): Services {
     isPictureInPictureSupported: () => isPictureInPictureSupported(),
     lockOrientation: (orientation) => lockOrientation(orientation),
     pickMedia: (purpose, source) => pickMedia(purpose, source),
+    deletePickedFile: (file) => deletePickedFile(file),
     readFilePart: (uri, offset, length) => readFilePart(uri, offset, length),
     deleteSharedFiles: () => deleteSharedFiles(),
     shareFile: (file) => shareFile(file),

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { readFilePart } from './fileParts';
-import { CameraPermissionError, pickMedia } from './mediaPicker';
+import { CameraPermissionError, deletePickedFile, pickMedia } from './mediaPicker';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -35,6 +35,23 @@ test('a picked image has the size of its compressed file', async () => {
   launchImageLibraryAsync.mockResolvedValue({ assets: [asset] });
 
   expect((await pickMedia('avatar', 'library')).sizeBytes).toBe(5);
+});
+
+test('a picked file in the cache directory is deleted', () => {
+  const file = createFile('12345');
+
+  deletePickedFile({ uri: file.uri });
+
+  expect(file.exists).toBe(false);
+});
+
+test('a picked file outside the cache directory is kept', () => {
+  const file = new File(Paths.document, 'original');
+  file.write('12345');
+
+  deletePickedFile({ uri: file.uri });
+
+  expect(file.exists).toBe(true);
 });
 
 test('a denied camera permission has its own error', async () => {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import {
   type ImagePickerOptions,
   launchCameraAsync,
@@ -45,6 +45,14 @@ const OPTIONS_BY_PURPOSE: Record<MediaPurpose, ImagePickerOptions> = {
 function describeFile(uri: string, name: string | null | undefined): PickedFile {
   const file = new File(uri);
   return { uri, name: name ?? file.name, sizeBytes: file.size };
+}
+
+/** Deletes the copy that the picker made in the cache directory. Any other file stays. */
+export function deletePickedFile({ uri }: PickedFile): void {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) {
+    file.delete();
+  }
 }
 
 /** Opens a system picker. Resolves to null if the user cancels. */

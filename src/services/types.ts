@@ -5,7 +5,7 @@ import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './DeviceDateTimePicker';
 import type { FilePartReader } from './fileParts';
 import type { TextFile } from './fileSharing';
-import type { pickMedia } from './mediaPicker';
+import type { PickedFile, pickMedia } from './mediaPicker';
 import type { Orientation } from './orientation';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SecureStorage } from './secureStorage';
@@ -19,6 +19,7 @@ export interface Services {
   isPictureInPictureSupported: () => boolean;
   lockOrientation: (orientation: Orientation) => Promise<void>;
   pickMedia: typeof pickMedia;
+  deletePickedFile: (file: PickedFile) => void;
   readFilePart: FilePartReader;
   secureStorage: SecureStorage;
   deleteSharedFiles: () => void;
