@@ -79,6 +79,17 @@ test('a game is chosen for a slot with no match', async ({ app }) => {
   await expect(getClassCard(app)).toContainText('Shin tag');
 });
 
+test('a draft with no games can be filled again once a game exists', async ({ app }) => {
+  await openPlan(app);
+  await app.tapControl('Fill 2 classes');
+  await expect(getClassCard(app)).toContainText('No match');
+  await createGame(coach, 'Shin tag');
+
+  await app.tapControl('Fill 2 classes');
+
+  await expect(getClassCard(app)).toContainText('Shin tag');
+});
+
 test('an edited draft survives a relaunch', async ({ app, page }) => {
   await createGames(coach, ['A', 'B', 'C', 'D']);
   await fillPlan(app);

@@ -26,8 +26,11 @@ export function PlanFooter({ plan, settings }: PlanFooterProps): ReactNode {
   const commitPlan = useCommitWeekPlan();
   const path = { weekStart: plan.weekStart };
   const count = plan.classes.length;
+  const hasNothingToCommit = plan.classes.every(
+    (item) => item.plannedGames.length === 0 && item.currentGames.length === 0,
+  );
 
-  if (!plan.isDraft) {
+  if (!plan.isDraft || hasNothingToCommit) {
     const isFull = plan.classes.every((item) => item.currentGames.length >= settings.gamesPerClass);
     return (
       <>
