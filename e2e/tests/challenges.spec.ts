@@ -45,6 +45,22 @@ test('a coach sets this week’s challenge', async ({ app }) => {
   await expect(app.getControl(/30 bridges \+40 XP/)).toBeVisible();
 });
 
+test('the challenge editor offers Retry for a refused drill video', async ({ app }) => {
+  await app.launch(coach);
+  await app.tapControl('Challenge');
+  await app.tapControl('Add your first challenge');
+  await app.tapControl(/^Drill video/);
+  await app.tapInSheet('Add video');
+  await app.tapControl(/^Choose a video/);
+  const file = { name: 'clip.mp4', mimeType: 'video/mp4', buffer: Buffer.from('text') };
+  await chooseFile(app, 'Choose from your videos', file);
+  await app.getField('Title').fill('Hip escape drill');
+
+  await app.tapControl('Save');
+
+  await expect(app.getControl('Retry')).toBeVisible();
+});
+
 test('a posted entry plays and earns the points', async ({ app }) => {
   await createChallenge();
   await chooseEntryFile(app);

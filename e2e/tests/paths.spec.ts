@@ -68,6 +68,22 @@ test('a coach creates a path and reorders its steps', async ({ app }) => {
   await expect(app.getControl(/2 steps Top game .*Next: Why mount/)).toBeVisible();
 });
 
+test('a coach adds a first video without leaving the path editor', async ({ app }) => {
+  await app.launch(coach);
+  await app.tapControl('Paths');
+  await app.tapControl('Add your first path');
+  await app.tapControl('Add videos');
+
+  await app.tapInSheet('Add video');
+  await app.tapControl('Link', 'radio');
+  await app.getField('Video link').fill('https://videos.example.com/watch/lesson');
+  await app.getField('Title').fill('Low mount');
+  await app.tapControl('Save');
+  await app.tapControl('Add videos');
+
+  await expect(app.getControl(/^Low mount/, 'checkbox')).toBeVisible();
+});
+
 test('a coach deletes a path', async ({ app }) => {
   await createPath();
   await app.launch(coach);

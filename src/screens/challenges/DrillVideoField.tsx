@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { VideoSummary } from '@/api/generated';
 import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
+import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { Button, Notice, SelectField } from '@/components/ui';
 
 interface DrillVideoFieldProps {
@@ -44,6 +45,7 @@ export function DrillVideoField({
       {video?.audience === 'subscribers' && !video.isFreePreview && (
         <Notice tone="warning" icon="lock-closed" message={t('lockedVideo.message')} />
       )}
+      <VideoUploadList />
       {isSheetOpen && (
         <VideoPickerSheet
           role="radio"

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoSummary } from '@/api/generated';
 import { getAudienceLabel } from '@/components/media/videoLabels';
 import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
+import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { ReorderableRow } from '@/components/ReorderableRow';
 import { Button, Field, ListCard, Row } from '@/components/ui';
 import { moveItem } from '@/lib/arrays';
@@ -18,9 +20,16 @@ interface AddVideosSheetProps {
 
 function AddVideosSheet({ onAdd, onClose }: AddVideosSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const [videos, setVideos] = useState<VideoSummary[]>([]);
   const selectedIds = videos.map((video) => video.id);
   const count = videos.length;
+
+  function openVideoEditor(): void {
+    onClose();
+    navigate('AddVideo');
+  }
+
   return (
     <VideoPickerSheet
       title={t('pathEditor.addVideos')}
@@ -35,11 +44,16 @@ function AddVideosSheet({ onAdd, onClose }: AddVideosSheetProps): ReactNode {
       }
       onClose={onClose}
       footer={
-        <Button
-          label={count > 0 ? t('pathEditor.addSteps', { count }) : t('pathEditor.addVideos')}
-          disabled={count === 0}
-          onPress={() => onAdd(videos)}
-        />
+        count > 0 ? (
+          <Button label={t('pathEditor.addSteps', { count })} onPress={() => onAdd(videos)} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('videoEditor.add')}
+            onPress={openVideoEditor}
+          />
+        )
       }
     />
   );
@@ -96,6 +110,7 @@ export function StepsEditor({ steps, errorMessage, onChange }: StepsEditorProps)
           ))}
         </ListCard>
       )}
+      <VideoUploadList />
       <Row wrap>
         <Button
           size="small"
