@@ -18,8 +18,10 @@ function preventFocusScrollInSheets(): void {
 /** Stand-ins for what a phone has and a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
   preventFocusScrollInSheets();
-  // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Sheets call this, and react-native-web does not define it.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
   // expo-video ignores the promise of `video.play()`, which rejects if a pause comes first.
   window.addEventListener('unhandledrejection', (event) => {
     if (event.reason instanceof DOMException && event.reason.message.includes('play()')) {

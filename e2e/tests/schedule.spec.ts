@@ -108,6 +108,24 @@ test('a capacity below the booked count is refused beside its field', async ({ a
   await expect(app.getText('2 are already booked. Remove a booking first.')).toBeVisible();
 });
 
+test('a sheet that loses height keeps its focused field above the footer', async ({
+  app,
+  page,
+}) => {
+  await createNextWeekClass(coach);
+  await openNextWednesdayEditor(app);
+  await app.getField('Capacity').click();
+
+  await page.setViewportSize({ width: 390, height: 440 });
+
+  await expect.poll(async () => (await app.getSheet().boundingBox()).height).toBeLessThan(440);
+  await expect(async () => {
+    const field = await app.getField('Capacity').boundingBox();
+    const button = await app.getControl('Save this day').boundingBox();
+    expect(field.y + field.height).toBeLessThan(button.y);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('closing a changed edit sheet asks, and keeps the change', async ({ app }) => {
   await createNextWeekClass(coach);
   await openNextWednesdayEditor(app);

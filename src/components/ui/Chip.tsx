@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// On Android, the pan gesture of a sheet cancels drags on React Native's own ScrollView.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { colors, radii, sizes, spacing } from '@/theme';
 

@@ -61,6 +61,8 @@ export function QueryList<Item extends { id: string }>({
       refreshControl={refreshControl}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      // An open keyboard would cover the last search results.
+      keyboardDismissMode="on-drag"
       contentContainerStyle={contentPadding}
     />
   );

@@ -16,6 +16,7 @@ import { colors, radii, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -72,7 +73,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const unmountedModalRef = useRef<BottomSheetModal>(null);
+  const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useFocusedInputScroll(contentRef, footer ? footerHeight : 0);
   const bottomPadding = insets.bottom + spacing.lg;
 
   const handleBackPress = useEffectEvent(() => {
@@ -126,9 +129,9 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={styles.dialog}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            gap="md"
+        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
             style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
           >
             <Column>
@@ -151,7 +154,7 @@ export function Sheet({
               ) : null}
             </Column>
             {children}
-          </Column>
+          </View>
         </BottomSheetScrollView>
         {footer ? (
           <Column
@@ -188,7 +191,7 @@ const styles = StyleSheet.create({
     opacity: 0.45,
   },
   dialog: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   closeButton: { marginRight: -spacing.sm },
   footer: {
     position: 'absolute',
