@@ -41,9 +41,9 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
         value={code}
         onChangeText={(text) => onChange(extractSignInCode(text))}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
+        // With `caretHidden` instead, Android shows no Paste menu.
         selectionColor={colors.transparent}
         style={styles.input}
       />
