@@ -126,6 +126,20 @@ test('a cancellation opens the other classes of its day', async ({ app }) => {
   await expect(app.getControl(/^Reserve, No-gi/)).toBeVisible();
 });
 
+test('a deleted class offers no retry', async ({ app }) => {
+  const classSession = await createNextWeekClass(coach);
+  await reserveSpot(student, classSession);
+  await updateClass(coach, classSession, { startTime: '19:00' });
+  await callApi(coach, 'DELETE', `/classes/${classSession.id}`);
+  await app.launch(student);
+
+  await app.tapControl(/^Notifications/);
+  await app.tapControl(/^Fundamentals moved/);
+
+  await expect(app.getText('This is no longer available.')).toBeVisible();
+  await expect(app.getControl('Try again')).toBeHidden();
+});
+
 test('a parent books a child from Class Detail', async ({ app }) => {
   const classSession = await createNextWeekClass(coach);
   const parent = await createMember(coach, 'Marie Tremblay', 'parent');

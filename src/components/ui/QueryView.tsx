@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isTransientError } from '@/api/ApiError';
+import { isTransientError, parseApiError } from '@/api/ApiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { QueryState } from '@/queries/types';
 
@@ -37,6 +37,16 @@ export function QueryFallback({
         icon="cloud-offline"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (parseApiError(query.error).code === 'not_found') {
+    return (
+      <EmptyState
+        compact={compact}
+        icon="eye-off"
+        title={t('common.notFoundTitle')}
+        message={getErrorMessage(query.error)}
       />
     );
   }

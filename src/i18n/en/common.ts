@@ -18,6 +18,7 @@ export const common = {
   increase: 'Increase {{label}}',
   keepEditing: 'Keep editing',
   loadFailed: 'Couldn’t load this',
+  notFoundTitle: 'Nothing here',
   loading: 'Loading',
   more: 'More',
   needsConnection: 'This needs a connection. Try again when you’re back online.',

@@ -18,6 +18,7 @@ export const common = {
   increase: 'Augmenter : {{label}}',
   keepEditing: 'Continuer à modifier',
   loadFailed: 'Chargement impossible',
+  notFoundTitle: 'Rien à afficher',
   loading: 'Chargement',
   more: 'Plus',
   needsConnection: 'Une connexion est nécessaire. Réessayez une fois en ligne.',
