@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ClassResponse } from '@/api/generated';
 import { ClassAgenda } from '@/components/classes/ClassAgenda';
@@ -27,10 +28,13 @@ import { usePrefetchNextWeek, useWeekClasses } from '@/queries/classes';
 import { useClassSeries } from '@/queries/classSeries';
 
 const FILTERS = ['filterMine', 'filterAll'] as const;
+// In a shorter window, the artwork would move Choose classes out of view.
+const MIN_ARTWORK_WINDOW_HEIGHT = 840;
 
 export function MyTrainingScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const windowHeight = useWindowDimensions().height;
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('filterMine');
   const [selectedDate, selectDate] = useSelectedDate();
   const weekQuery = useWeekClasses(selectedDate);
@@ -56,10 +60,11 @@ export function MyTrainingScreen(): ReactNode {
     if (isEmpty && isFiltered && hasNoPicks) {
       return (
         <EmptyState
+          compact={windowHeight < MIN_ARTWORK_WINDOW_HEIGHT}
           icon="star"
           title={t('myTraining.chooseTitle')}
           message={t('myTraining.chooseMessage')}
-          action={chooseAction}
+          action={{ ...chooseAction, variant: 'primary' }}
         />
       );
     }

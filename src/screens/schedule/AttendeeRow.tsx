@@ -35,7 +35,9 @@ export function AttendeeRow({ attendee, position, children }: AttendeeRowProps):
       )}
       <Avatar person={attendee} />
       <Column flex gap="xxs" style={styles.identity}>
-        <Text variant="bodyStrong">{attendee.displayName}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {attendee.displayName}
+        </Text>
         {attendee.belt && <Belt belt={attendee.belt} stripes={attendee.stripes} />}
         {attendee.parentName !== null && (
           <Text variant="secondary" color="muted" numberOfLines={1}>

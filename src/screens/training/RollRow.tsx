@@ -101,7 +101,7 @@ export function RollRow({ control, index, onRemove }: RollRowProps): ReactNode {
 const styles = StyleSheet.create({
   roll: { marginRight: -spacing.md, paddingVertical: 6 },
   // The name takes the free space beside the controls. On a narrow screen they wrap below it.
-  partner: { width: 84, flexGrow: 100 },
+  partner: { width: 76, flexGrow: 100, marginRight: spacing.sm },
   controls: { flexGrow: 1 },
   details: { paddingRight: spacing.md },
 });
