@@ -129,6 +129,15 @@ test('a saved log leaves no draft', async ({ app }) => {
   await expect(app.getField('Notes')).toHaveValue('');
 });
 
+test('a double tap on Save leaves the saved screen open', async ({ app }) => {
+  await app.launch(student);
+  await app.tapControl('Log session');
+
+  await app.getControl('Save · +10 XP').dblclick({ delay: 60 });
+
+  await expect(app.getText('Session logged')).toBeVisible();
+});
+
 test('crossing 500 XP shows the level-up', async ({ app }) => {
   await saveLogsOn(Array(16).fill(-2), { rolls: TEN_ROLLS });
   await saveLogsOn([-2]);
@@ -184,6 +193,19 @@ test('history search finds a partner without accents', async ({ app }) => {
   await app.tapControl('History');
 
   await app.getField('Search sessions').fill('eleonore');
+
+  await expect(app.getText(/ session$/)).toHaveText(['No-gi session']);
+});
+
+test('offline, history search finds a cached log', async ({ app }) => {
+  await saveLogsOn([-1], { attire: 'no_gi', notes: 'Knee cut' });
+  await saveLogsOn([-2]);
+  await app.launch(student);
+  await app.tapControl('History');
+  await expect(app.getText('No-gi session')).toBeVisible();
+  await app.setOffline(true);
+
+  await app.getField('Search sessions').fill('knee');
 
   await expect(app.getText(/ session$/)).toHaveText(['No-gi session']);
 });

@@ -27,6 +27,7 @@ async function signInAs(id) {
 describe('with a queued log', () => {
   beforeEach(async () => {
     await queueLogAsAlex(NETWORK_ERROR);
+    await advanceTime(400);
     await pressControl('Done');
     await pressControl('Settings');
     await pressControl('Sign out');

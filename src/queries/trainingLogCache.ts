@@ -20,6 +20,12 @@ export function findCachedLog(
     .find((log) => log.id === logId);
 }
 
+/** Returns the cached pages of the unfiltered history, newest first. */
+export function listRecentCachedLogs(queryClient: QueryClient): TrainingLogResponse[] {
+  const list = queryClient.getQueryData<CachedList>(listTrainingLogsInfiniteQueryKey());
+  return list ? flattenPages(list) : [];
+}
+
 function replaceInList(
   list: CachedList,
   logId: string,

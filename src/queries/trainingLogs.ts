@@ -15,7 +15,7 @@ import { listUnsyncedLogs, mergeUnsyncedLogs, type TrainingLog } from '@/outbox/
 import { useOutboxEntries } from '@/outbox/OutboxContext';
 
 import { cursorPagination, flattenPages } from './pagination';
-import { findCachedLog } from './trainingLogCache';
+import { findCachedLog, listRecentCachedLogs } from './trainingLogCache';
 import type { ListQueryState, QueryState } from './types';
 
 type LogFilter = Omit<NonNullable<ListTrainingLogsData['query']>, 'cursor' | 'limit'>;
@@ -35,8 +35,12 @@ function matchesLogFilter(log: TrainingLog, filter: LogFilter = {}): boolean {
   return isInRange && (hasMatchingTag || matchesSearch(texts.join(' '), filter.search ?? ''));
 }
 
-/** Returns the user's logs, newest first, including those that are still in the outbox. */
+/**
+ * Returns the user's logs, newest first, including those that are still in the outbox. Offline, a
+ * `filter` with no cached result is applied to the recent cached logs.
+ */
 export function useTrainingLogs(filter?: LogFilter): ListQueryState<TrainingLog> {
+  const queryClient = useQueryClient();
   const entries = useOutboxEntries();
   const query = useInfiniteQuery({
     ...listTrainingLogsInfiniteOptions({ query: filter }),
@@ -45,7 +49,17 @@ export function useTrainingLogs(filter?: LogFilter): ListQueryState<TrainingLog>
     ...(!filter && { meta: { storage: 'always' } }),
     ...(filter?.search && { meta: { storage: 'never' }, placeholderData: keepPreviousData }),
   });
-  const logs = mergeUnsyncedLogs(query.data ?? [], entries, (log) => matchesLogFilter(log, filter));
+
+  function isMatch(log: TrainingLog): boolean {
+    return matchesLogFilter(log, filter);
+  }
+
+  if (query.isPaused && (query.isPlaceholderData || !query.data)) {
+    const cachedLogs = listRecentCachedLogs(queryClient).filter(isMatch);
+    const logs = mergeUnsyncedLogs(cachedLogs, entries, isMatch);
+    return { ...query, isPlaceholderData: false, data: logs.length > 0 ? logs : undefined };
+  }
+  const logs = mergeUnsyncedLogs(query.data ?? [], entries, isMatch);
   return { ...query, data: query.data || logs.length > 0 ? logs : undefined };
 }
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasDelayElapsed } from '@/hooks/useHasDelayElapsed';
 import { useReminderPermission, useReminderPreferences } from '@/hooks/useReminderSettings';
 import { Formatter } from '@/i18n/Formatter';
 import { useBookedClasses } from '@/queries/classes';
@@ -55,10 +56,5 @@ function ReminderSync(): null {
 
 /** Keeps the phone's reminders equal to the user's bookings, and opens a tapped one. */
 export function ClassReminders(): ReactNode {
-  const [isStarted, setIsStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsStarted(true), START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isStarted && <ReminderSync />;
+  return useHasDelayElapsed(START_DELAY_MS) && <ReminderSync />;
 }

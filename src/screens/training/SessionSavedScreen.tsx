@@ -16,6 +16,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useCountUp } from '@/hooks/useCountUp';
+import { useHasDelayElapsed } from '@/hooks/useHasDelayElapsed';
 import {
   calculateLevel,
   calculateLevelFraction,
@@ -34,6 +35,8 @@ import { SessionStats } from './SessionStats';
 import { StreakCard } from './StreakCard';
 
 const RING_SIZE = 180;
+// Done has the position of Save, so it would receive the second tap of a double tap.
+const DONE_DELAY_MS = 400;
 
 function XpCounter({ earnedXp }: { earnedXp: number }): ReactNode {
   const { t } = useTranslation();
@@ -90,6 +93,7 @@ export function SessionSavedScreen({ navigation, route }: ScreenProps<'SessionSa
   const { t } = useTranslation();
   const logQuery = useTrainingLog(route.params.logId);
   const progress = useProgress().data;
+  const canClose = useHasDelayElapsed(DONE_DELAY_MS);
 
   useEffect(() => {
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
@@ -102,7 +106,7 @@ export function SessionSavedScreen({ navigation, route }: ScreenProps<'SessionSa
           <SyncBadge syncStatus={logQuery.data?.syncStatus} />
         </Row>
       }
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      footer={<Button label={t('common.done')} disabled={!canClose} onPress={navigation.goBack} />}
     >
       <ScrollContent>
         <QueryView compact query={logQuery}>

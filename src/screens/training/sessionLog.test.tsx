@@ -23,6 +23,7 @@ async function pickNativeDate(date) {
   await advanceTime();
   act(() => NativePicker.mock.lastCall[0].onValueChange({}, date));
   if (Platform.OS === 'ios') {
+    await advanceTime(400);
     await pressControl('Done');
   }
 }
