@@ -1,6 +1,8 @@
 from tests.support.account_data import get_membership_path, join_gym, leave_gym
 from tests.support.api import parse_error, parse_json
 from tests.support.challenges import create_challenge
+from tests.support.children import create_child, create_parent
+from tests.support.coaching import put_reply, save_check_in
 from tests.support.schedule import list_notification_kinds
 from tests.support.training import save_logs_on
 
@@ -62,3 +64,31 @@ async def test_coach_cannot_leave(coach):
     response = await coach.delete(await get_membership_path(coach))
 
     assert parse_error(response) == (403, "forbidden")
+
+
+async def test_inbox_omits_check_ins_of_a_former_member(coach, student):
+    await save_check_in(student)
+
+    await leave_gym(student)
+
+    assert await coach.get_items("/check-ins/inbox") == []
+
+
+async def test_coach_cannot_reply_to_a_former_member(coach, student):
+    check_in = await save_check_in(student)
+    await leave_gym(student)
+
+    response = await put_reply(coach, check_in)
+
+    assert parse_error(response) == (404, "not_found")
+
+
+async def test_children_are_hidden_from_a_gym_joined_as_a_student(api, coach):
+    parent = await create_parent(api, coach)
+    await create_child(parent)
+    next_coach = await api.create_coach("Diego Silva")
+
+    await leave_gym(parent)
+    await join_gym(parent, next_coach)
+
+    assert await next_coach.get_items("/gym/children") == []

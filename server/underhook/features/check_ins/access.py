@@ -9,7 +9,9 @@ from underhook.features.check_ins.models import CheckIn
 
 
 def build_inbox_filter(coach: Member) -> ColumnElement[bool]:
-    return (CheckIn.gym_id == coach.gym_id) & (CheckIn.user_id != coach.id)
+    """Match the check-ins that current members wrote in the gym of `coach`."""
+    is_from_member = CheckIn.author.has(gym_id=coach.gym_id)
+    return (CheckIn.gym_id == coach.gym_id) & (CheckIn.user_id != coach.id) & is_from_member
 
 
 async def lock_inbox_check_in(session: AsyncSession, coach: Member, check_in_id: UUID) -> CheckIn:

@@ -6,15 +6,16 @@ from sqlalchemy.orm import contains_eager
 
 from underhook.core.errors import NotFoundError
 from underhook.features.accounts.authentication import Caller, Member
-from underhook.features.accounts.models import Gym, User
+from underhook.features.accounts.models import Gym, Role, User
 from underhook.features.children.models import Child
 
 
 def select_gym_children(gym_id: UUID) -> Select[Child]:
+    """Exclude the children of a former parent who joined `gym_id` in another role."""
     return (
         select(Child)
         .join(Child.parent)
-        .where(User.gym_id == gym_id)
+        .where(User.gym_id == gym_id, User.role == Role.PARENT)
         .options(contains_eager(Child.parent))
     )
 
