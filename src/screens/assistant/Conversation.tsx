@@ -70,6 +70,7 @@ export function Conversation({
       initialNumToRender={3}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

@@ -66,6 +66,8 @@ export function MessageList({ rows, query, isGroup, onSelect }: MessageListProps
         }
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
       {isScrolledUp && (

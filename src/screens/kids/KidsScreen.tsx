@@ -6,6 +6,7 @@ import type { GymChildResponse } from '@/api/generated';
 import { Belt } from '@/components/Belt';
 import { BeltProgress } from '@/components/children/BeltProgress';
 import { ChildAvatar, useChildSummary } from '@/components/children/ChildIdentity';
+import { KeyboardSpacer } from '@/components/KeyboardSpacer';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import {
@@ -124,6 +125,7 @@ export function KidsScreen({ navigation }: ScreenProps<'Kids'>): ReactNode {
         }
         renderItem={(child) => <KidCard child={child} />}
       />
+      <KeyboardSpacer />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { CohortRequestSchema } from '@/api/generated/schemas.gen';
 import { Avatar } from '@/components/Avatar';
 import { Belt } from '@/components/Belt';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
+import { KeyboardSpacer } from '@/components/KeyboardSpacer';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import {
@@ -115,6 +116,7 @@ export function CohortEditorScreen({ navigation, route }: ScreenProps<'CohortEdi
           />
         )}
       />
+      <KeyboardSpacer />
       {isConfirmingDeletion && (
         <ConfirmSheet
           title={t('cohorts.deleteTitle', { name: cohort?.name })}

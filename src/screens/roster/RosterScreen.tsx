@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RosterSort } from '@/api/generated';
+import { KeyboardSpacer } from '@/components/KeyboardSpacer';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import {
@@ -185,6 +186,7 @@ export function RosterScreen(): ReactNode {
           />
         )}
       />
+      <KeyboardSpacer />
       {openSheet === 'invite' && <InviteSheet onClose={closeSheet} />}
       {openSheet === 'sort' && (
         <OptionSheet
