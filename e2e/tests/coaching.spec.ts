@@ -146,3 +146,24 @@ test('a coach starts a group chat from a cohort', async ({ app }) => {
 
   await expect(app.getField('Message')).toBeVisible();
 });
+
+test('a double tap on Check in shows no validation error', async ({ app }) => {
+  await app.launch(student);
+  await app.tapControl('Check-in');
+  await app.tapControl('Low', 'radio');
+
+  await app.getControl('Check in').dblclick();
+
+  await expect(app.getText('Check-in saved')).toBeVisible();
+  await expect(app.getText('Choose the face that fits best.')).toBeHidden();
+});
+
+test('a link to a former member says that they left', async ({ app }) => {
+  await callApi(coach, 'DELETE', `/members/${student.userId}`);
+  await app.launch(coach);
+  await app.tapControl(/^Notifications/);
+
+  await app.tapControl(/Alex Martin joined/);
+
+  await expect(app.getText('No longer at your gym')).toBeVisible();
+});

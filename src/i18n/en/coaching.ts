@@ -43,6 +43,8 @@ export const roster = {
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
   emptyTitle: 'Add your first student',
+  formerMemberMessage: 'The sessions they logged here still count in your summaries.',
+  formerMemberTitle: 'No longer at your gym',
   inactive: 'Away 14+ days',
   invite: 'Invite',
   inviteTitle: 'Invite to your gym',

@@ -106,6 +106,7 @@ export function CheckInForm(): ReactNode {
         <Button
           size="small"
           label={t('checkIns.send')}
+          disabled={!draft}
           isBusy={saveCheckIn.isPending}
           onPress={submitDraft}
         />

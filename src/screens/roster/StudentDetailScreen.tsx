@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseApiError } from '@/api/ApiError';
 import type { FocusResponse } from '@/api/generated';
 import { MessageButton } from '@/components/MessageButton';
 import { ProgressSummaryCard } from '@/components/ProgressSummaryCard';
@@ -10,6 +11,7 @@ import { SkillsCard } from '@/components/SkillsCard';
 import { StackHeader } from '@/components/StackHeader';
 import {
   CardSkeleton,
+  EmptyState,
   ListCard,
   ListRow,
   QueryView,
@@ -73,10 +75,28 @@ function FocusHistory({ assignments }: { assignments: FocusResponse[] }): ReactN
   );
 }
 
+function FormerMemberScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('roster.member')} />}>
+      <ScrollContent>
+        <EmptyState
+          icon="exit-outline"
+          title={t('roster.formerMemberTitle')}
+          message={t('roster.formerMemberMessage')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
 export function StudentDetailScreen({ route }: ScreenProps<'StudentDetail'>): ReactNode {
   const { studentId } = route.params;
   const { t } = useTranslation();
   const studentQuery = useStudent(studentId);
+  if (studentQuery.error && parseApiError(studentQuery.error).code === 'not_found') {
+    return <FormerMemberScreen />;
+  }
   return (
     <Screen
       header={
