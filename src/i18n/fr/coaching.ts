@@ -43,7 +43,8 @@ export const roster = {
   daysAgo_one: 'Il y a {{count}} jour',
   daysAgo_other: 'Il y a {{count}} jours',
   emptyTitle: 'Ajoutez votre premier élève',
-  formerMemberMessage: 'Les séances que cette personne a notées ici comptent toujours dans vos bilans.',
+  formerMemberMessage:
+    'Les séances que cette personne a notées ici comptent toujours dans vos bilans.',
   formerMemberTitle: 'Ne fait plus partie du club',
   inactive: 'Absents 14 j et +',
   invite: 'Inviter',

@@ -22,6 +22,11 @@ export function GymDetailsSection(): ReactNode {
             subtitle={`${gym.name} · ${getTimeZoneCity(gym.timeZone)}`}
             onPress={() => navigation.navigate('EditGym')}
           />
+          <ListRow
+            icon="flag-outline"
+            title={t('reportQueue.title')}
+            onPress={() => navigation.navigate('Reports')}
+          />
         </ListCard>
       </>
     )

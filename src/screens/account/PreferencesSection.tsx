@@ -30,7 +30,7 @@ export function PreferencesSection(): ReactNode {
       <SectionHeader variant="label" title={t('account.preferences')} />
       <ListCard>
         <ListRow
-          icon="flag-outline"
+          icon="trophy-outline"
           title={t('progress.weeklyGoal')}
           subtitle={t('account.sessionsPerWeek', { count: me.weeklyGoal })}
           onPress={() => setOpenSheet('goal')}

@@ -3,22 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow, SectionHeader } from '@/components/ui';
-import { useMe } from '@/queries/me';
+import { useModelAccess } from '@/queries/modelAccess';
+
+import { ModelConsentRow } from './ModelConsentRow';
 
 export function SafetySection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCoach = useMe().role === 'coach';
+  const modelAccess = useModelAccess().data;
   return (
     <>
       <SectionHeader variant="label" title={t('blocks.safety')} />
       <ListCard>
-        {isCoach && (
-          <ListRow
-            icon="flag-outline"
-            title={t('reportQueue.title')}
-            onPress={() => navigation.navigate('Reports')}
-          />
+        {(modelAccess?.isConfigured || modelAccess?.hasConsented) && (
+          <ModelConsentRow hasConsented={modelAccess.hasConsented} />
         )}
         <ListRow
           icon="ban-outline"

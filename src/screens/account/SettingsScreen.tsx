@@ -12,7 +12,6 @@ import { ChildrenSection } from './ChildrenSection';
 import { GymDetailsSection } from './GymDetailsSection';
 import { LegalSection } from './LegalSection';
 import { MembershipSection } from './MembershipSection';
-import { ModelConsentSection } from './ModelConsentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ReminderSection } from './ReminderSection';
 import { SafetySection } from './SafetySection';
@@ -27,12 +26,11 @@ export function SettingsScreen(): ReactNode {
         <ChildrenSection />
         <GymDetailsSection />
         <PreferencesSection />
-        <ModelConsentSection />
         <ReminderSection />
         <SafetySection />
-        <LegalSection />
         <MembershipSection />
-        <RestorePurchasesButton variant="secondary" icon="refresh" />
+        <RestorePurchasesButton variant="text" size="small" icon="refresh" />
+        <LegalSection />
         <SignOutButton />
         <Text variant="secondary" color="muted" align="center">
           {t('account.version', { version: Constants.expoConfig?.version })}

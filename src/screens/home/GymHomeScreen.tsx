@@ -3,20 +3,39 @@ import type { ReactNode } from 'react';
 import { TimetableWarning } from '@/components/classes/TimetableWarning';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { ScrollContent } from '@/components/ui';
+import { CardSkeleton, QueryView, ScrollContent } from '@/components/ui';
 import { ViewSwitcher } from '@/components/ViewSwitcher';
+import { useDashboard } from '@/queries/dashboard';
 
-import { CoachDashboard } from './CoachDashboard';
+import { AttentionList } from './AttentionList';
+import { DeferredContent } from './DeferredContent';
+import { GymShortcuts } from './GymShortcuts';
 import { GymTodayClasses } from './GymTodayClasses';
+import { LatestSummaryCard } from './LatestSummaryCard';
+import { SetupChecklist } from './SetupChecklist';
+import { StudentGrid } from './StudentGrid';
 
 export function GymHomeScreen(): ReactNode {
+  const dashboardQuery = useDashboard();
   return (
     <Screen header={<TabHeader />}>
       <ScrollContent>
         <ViewSwitcher />
+        {dashboardQuery.data && <SetupChecklist dashboard={dashboardQuery.data} />}
+        <LatestSummaryCard />
+        <GymShortcuts />
         <GymTodayClasses />
         <TimetableWarning />
-        <CoachDashboard />
+        <QueryView query={dashboardQuery} skeleton={<CardSkeleton heights={[180, 220]} />}>
+          {(dashboard) => (
+            <>
+              <AttentionList dashboard={dashboard} />
+              <DeferredContent>
+                <StudentGrid dashboard={dashboard} />
+              </DeferredContent>
+            </>
+          )}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );

@@ -23,17 +23,17 @@ export function GymShortcuts(): ReactNode {
       label: t('challenges.shortTitle'),
       onPress: () => navigate('Challenges'),
     },
-    { icon: 'happy-outline', label: t('kids.title'), onPress: () => navigate('Kids') },
-    {
-      icon: 'trophy-outline',
-      label: t('leaderboard.title'),
-      onPress: () => navigate('Leaderboard'),
-    },
     {
       icon: 'pulse-outline',
       label: t('checkIns.inbox'),
       badgeCount: unansweredCount,
       onPress: () => navigate('CheckInInbox'),
+    },
+    { icon: 'happy-outline', label: t('kids.title'), onPress: () => navigate('Kids') },
+    {
+      icon: 'trophy-outline',
+      label: t('leaderboard.title'),
+      onPress: () => navigate('Leaderboard'),
     },
     {
       icon: 'newspaper-outline',
