@@ -86,7 +86,8 @@ export function DiscussionFeed({ classroom, header }: DiscussionFeedProps): Reac
             />
           ) : (
             <EmptyState
-              icon="chatbubbles"
+              compact
+              icon="chatbubbles-outline"
               title={t('discussion.emptyTitle')}
               message={t('discussion.emptyMessage')}
             />
