@@ -13,6 +13,8 @@ import {
 } from '../support/screenCatalog';
 import { expect, test } from '../support/test';
 
+const BLOCKED_STEP_TIMEOUT_MS = 5000;
+
 async function openScreen(
   app: AppDriver,
   screen: CatalogScreen,
@@ -36,8 +38,12 @@ async function openWithBrokenNetwork(
     return;
   }
   await openScreen(app, { ...screen, steps: screen.steps.slice(0, -1) });
+  await app.page.waitForLoadState('networkidle');
   await (mode === 'offline' ? app.setOffline(true) : app.breakApi(mode));
-  await lastStep?.(app, t);
+  // A step that needs a response cannot finish. The screen that it stops on is the state to show.
+  app.page.setDefaultTimeout(BLOCKED_STEP_TIMEOUT_MS);
+  await Promise.allSettled([lastStep?.(app, t)]);
+  app.page.setDefaultTimeout(0);
 }
 
 /** Only coaches can choose French, so this overrides the locale in the account's response. */

@@ -22,10 +22,10 @@ export function GymHomeScreen(): ReactNode {
       <ScrollContent>
         <ViewSwitcher />
         {dashboardQuery.data && <SetupChecklist dashboard={dashboardQuery.data} />}
-        <LatestSummaryCard />
-        <GymShortcuts />
         <GymTodayClasses />
         <TimetableWarning />
+        <LatestSummaryCard />
+        <GymShortcuts />
         <QueryView query={dashboardQuery} skeleton={<CardSkeleton heights={[180, 220]} />}>
           {(dashboard) => (
             <>
