@@ -17,7 +17,7 @@ const IMAGE_SOURCES = [
   { source: 'camera', icon: 'camera-outline', labelKey: 'upload.takePhoto' },
 ] as const;
 
-interface MediaPicker {
+export interface MediaPicker {
   /** One ActionSheet action per source. */
   actions: SheetAction[];
   /** True while the system copies the file, which takes a while for a long video. */

@@ -6,6 +6,8 @@ import { createId } from '@/lib/ids';
 import type { PickedFile } from '@/services/mediaPicker';
 import { useServices } from '@/services/ServicesContext';
 
+import { type MediaPicker, useMediaPicker } from './useMediaPicker';
+
 interface UploadProgress {
   sentBytes: number;
   error?: unknown;
@@ -17,7 +19,8 @@ export interface MediaUpload extends UploadProgress {
   file: PickedFile | undefined;
   /** True while the chosen file is uploading or has failed. */
   isUnfinished: boolean;
-  startUpload: (file: PickedFile) => void;
+  /** Picks a file and starts its upload. */
+  picker: MediaPicker;
   retryUpload: () => void;
   clearUpload: () => void;
 }
@@ -63,11 +66,15 @@ export function useMediaUpload(
     setProgress({ sentBytes: 0 });
   }
 
+  const picker = useMediaPicker(purpose, (file) =>
+    replaceUpload({ mediaId: createId(), purpose, file }),
+  );
+
   return {
     ...progress,
     file: upload?.file,
     isUnfinished,
-    startUpload: (file) => replaceUpload({ mediaId: createId(), purpose, file }),
+    picker,
     retryUpload: () => {
       setProgress({ sentBytes: 0 });
       setAttemptIndex(attemptIndex + 1);

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, type FieldProps, ListCard, ListRow, Notice } from '@/components/ui';
-import { useMediaPicker } from '@/hooks/useMediaPicker';
 import type { MediaUpload } from '@/hooks/useMediaUpload';
 
 import { MediaUploadCard } from './UploadCard';
@@ -13,7 +12,7 @@ export function ClipField({
   ...fieldProps
 }: FieldProps & { upload: MediaUpload }): ReactNode {
   const { t } = useTranslation();
-  const { actions, isPicking } = useMediaPicker('clip', upload.startUpload);
+  const { actions, isPicking } = upload.picker;
   return (
     <Field {...fieldProps}>
       <MediaUploadCard upload={upload} />

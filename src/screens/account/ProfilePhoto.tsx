@@ -5,7 +5,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { MediaUploadCard } from '@/components/media/UploadCard';
 import { ActionSheet, Column, ErrorNotice, GradientFill, Icon, Touchable } from '@/components/ui';
-import { useMediaPicker } from '@/hooks/useMediaPicker';
 import { useMediaUpload } from '@/hooks/useMediaUpload';
 import { useMe } from '@/queries/me';
 import { useSetProfilePhoto } from '@/queries/media';
@@ -26,7 +25,7 @@ export function ProfilePhoto(): ReactNode {
   }
 
   const upload = useMediaUpload('avatar', (media) => savePhoto(media.id));
-  const picker = useMediaPicker('avatar', upload.startUpload);
+  const { picker } = upload;
 
   return (
     <Column gap="md">

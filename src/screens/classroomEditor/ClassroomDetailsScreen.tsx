@@ -21,7 +21,6 @@ import {
   ListCard,
   SwitchRow,
 } from '@/components/ui';
-import { useMediaPicker } from '@/hooks/useMediaPicker';
 import { useMediaUpload } from '@/hooks/useMediaUpload';
 import { useClassroom, useUpdateClassroom } from '@/queries/classrooms';
 import { useMe } from '@/queries/me';
@@ -47,7 +46,7 @@ function DetailsForm({ classroom, header }: DetailsFormProps): ReactNode {
   const upload = useMediaUpload('cover', (media) =>
     coverField.onChange({ coverId: media.id, coverUrl: media.imageUrl }),
   );
-  const picker = useMediaPicker('cover', upload.startUpload);
+  const { picker } = upload;
 
   const submitForm = handleSubmit(({ cover, ...fields }) =>
     updateClassroom.mutate({ body: { ...fields, coverId: cover.coverId } }),
@@ -66,7 +65,7 @@ function DetailsForm({ classroom, header }: DetailsFormProps): ReactNode {
           <ErrorNotice error={updateClassroom.error} />
           <Button
             label={t('common.save')}
-            disabled={upload.isUnfinished}
+            disabled={picker.isPicking || upload.isUnfinished}
             isBusy={updateClassroom.isPending}
             onPress={submitForm}
           />

@@ -78,7 +78,7 @@ export function PostForm({
           {suggestions}
           <Button
             label={editedPost ? t('common.save') : t('postEditor.submit')}
-            disabled={isEmpty || !!errorMessage || upload.isUnfinished}
+            disabled={isEmpty || !!errorMessage || upload.picker.isPicking || upload.isUnfinished}
             isBusy={mutation.isPending}
             onPress={() => onSubmit(buildPostRequest({ ...values, categoryId }, mediaId))}
           />

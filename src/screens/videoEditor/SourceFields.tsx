@@ -15,8 +15,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { useFileSizeLabel } from '@/hooks/useFileSizeLabel';
-import { useMediaPicker } from '@/hooks/useMediaPicker';
-import { createId } from '@/lib/ids';
+import type { MediaPicker } from '@/hooks/useMediaPicker';
 
 import { findVideoLink, type VideoFormValues } from './formValues';
 
@@ -24,9 +23,10 @@ interface SourceFieldsProps {
   control: Control<VideoFormValues>;
   /** The file that the saved video has. */
   media: MediaResponse | null;
+  picker: MediaPicker;
 }
 
-function FileField({ control, media }: SourceFieldsProps): ReactNode {
+function FileField({ control, media, picker }: SourceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const getSizeLabel = useFileSizeLabel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -36,9 +36,6 @@ function FileField({ control, media }: SourceFieldsProps): ReactNode {
     name: 'upload',
     rules: { required: media === null },
   });
-  const picker = useMediaPicker('library_video', (file) =>
-    field.onChange({ mediaId: createId(), purpose: 'library_video', file }),
-  );
 
   function getTexts(): { title: string; subtitle: string } {
     const file = field.value?.file;
@@ -81,7 +78,7 @@ function FileField({ control, media }: SourceFieldsProps): ReactNode {
   );
 }
 
-export function SourceFields({ control, media }: SourceFieldsProps): ReactNode {
+export function SourceFields({ control, media, picker }: SourceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { field: source } = useController({ control, name: 'source' });
   return (
@@ -94,7 +91,7 @@ export function SourceFields({ control, media }: SourceFieldsProps): ReactNode {
         onChange={source.onChange}
       />
       {source.value === 'upload' ? (
-        <FileField control={control} media={media} />
+        <FileField control={control} media={media} picker={picker} />
       ) : (
         <Controller
           control={control}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Controller, useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type LabelResponse, type MediaResponse, System, VideoKind } from '@/api/generated';
@@ -18,6 +18,8 @@ import {
   SegmentedControl,
   TextField,
 } from '@/components/ui';
+import { useMediaPicker } from '@/hooks/useMediaPicker';
+import { createId } from '@/lib/ids';
 import {
   useSaveVideo,
   useVideoUploader,
@@ -52,13 +54,21 @@ export function VideoForm({
   const saveVideo = useSaveVideo();
   const { submitDraft, discardDraft } = useVideoUploader();
   const [isUploadStarted, setIsUploadStarted] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm({
     // `original` may come from the cache first. Its refetch updates the untouched fields.
     values: buildFormValues(original, draft?.upload),
     resetOptions: { keepDirtyValues: true },
   });
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: system } = useController({ control, name: 'system' });
+  const isFileSource = useWatch({ control, name: 'source' }) === 'upload';
+  const picker = useMediaPicker('library_video', (file) =>
+    setValue(
+      'upload',
+      { mediaId: createId(), purpose: 'library_video', file },
+      { shouldDirty: true, shouldValidate: true },
+    ),
+  );
 
   const submitForm = handleSubmit((values) => {
     const change = buildVideoChange(original, values);
@@ -88,12 +98,17 @@ export function VideoForm({
           {formState.errors.upload && (
             <Notice tone="danger" message={t('videoEditor.fileRequired')} />
           )}
-          <Button label={t('common.save')} isBusy={saveVideo.isPending} onPress={submitForm} />
+          <Button
+            label={t('common.save')}
+            disabled={isFileSource && picker.isPicking}
+            isBusy={saveVideo.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <FormContent>
-        <SourceFields control={control} media={media} />
+        <SourceFields control={control} media={media} picker={picker} />
         <FormTextField
           control={control}
           name="title"
