@@ -16,7 +16,7 @@ import {
 import { useChildren } from '@/queries/children';
 import { useMe } from '@/queries/me';
 
-function ChildList(): ReactNode {
+function ChildList({ canAddChild }: { canAddChild: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getChildSummary = useChildSummary();
@@ -38,13 +38,15 @@ function ChildList(): ReactNode {
                 onPress={() => setMenuChild(child)}
               />
             ))}
-            <ListRow
-              icon="add-circle-outline"
-              color="accent"
-              title={t('children.add')}
-              trailing={null}
-              onPress={() => navigation.navigate('ChildEditor')}
-            />
+            {canAddChild && (
+              <ListRow
+                icon="add-circle-outline"
+                color="accent"
+                title={t('children.add')}
+                trailing={null}
+                onPress={() => navigation.navigate('ChildEditor')}
+              />
+            )}
           </ListCard>
         )}
       </QueryView>
@@ -84,15 +86,16 @@ function ChildList(): ReactNode {
   );
 }
 
-/** Renders only for a parent. */
+/** Renders for a parent, and for a former parent who still has children. */
 export function ChildrenSection(): ReactNode {
   const { t } = useTranslation();
-  const { role } = useMe();
+  const isParent = useMe().role === 'parent';
+  const hasChildren = !!useChildren().data?.length;
   return (
-    role === 'parent' && (
+    (isParent || hasChildren) && (
       <>
         <SectionHeader variant="label" title={t('children.title')} />
-        <ChildList />
+        <ChildList canAddChild={isParent} />
       </>
     )
   );

@@ -23,6 +23,7 @@ import {
 import type { ScreenProps } from '@/navigation/types';
 import { useAttendance } from '@/queries/attendanceHistory';
 import { useChildren } from '@/queries/children';
+import { useMe } from '@/queries/me';
 
 import { NextClassRow } from './NextClassRow';
 
@@ -84,6 +85,7 @@ function RecentAttendance({ child }: { child: FamilyChildResponse }): ReactNode 
 export function ChildDetailScreen({ navigation, route }: ScreenProps<'ChildDetail'>): ReactNode {
   const { childId } = route.params;
   const { t } = useTranslation();
+  const isParent = useMe().role === 'parent';
   const childrenQuery = useChildren();
   const [childToRemove, setChildToRemove] = useState<FamilyChildResponse | null>(null);
   const child =
@@ -96,7 +98,7 @@ export function ChildDetailScreen({ navigation, route }: ScreenProps<'ChildDetai
       onPress={() => navigation.navigate('ChildEditor', { child })}
     />
   );
-  const bookButton = child && (
+  const bookButton = child && isParent && (
     <Button
       icon="calendar-outline"
       label={t('family.bookClass')}
