@@ -44,3 +44,23 @@ async def test_deleting_the_class_keeps_the_log_and_its_title(coach, student):
 
     log = await student.get_json(f"/training-logs/{log_id}")
     assert (log["classId"], log["className"]) == (None, "Fundamentals")
+
+
+async def test_editing_keeps_the_title_of_a_deleted_class(coach, student):
+    class_session = await create_class(coach)
+    log_id = (await save_log(student, classId=class_session["id"]))["id"]
+    await delete_class(coach, class_session)
+
+    log = await save_log(student, log_id, notes="Edited")
+
+    assert (log["notes"], log["className"]) == ("Edited", "Fundamentals")
+
+
+async def test_changing_the_date_drops_the_title_of_a_deleted_class(coach, student):
+    class_session = await create_class(coach)
+    log_id = (await save_log(student, classId=class_session["id"]))["id"]
+    await delete_class(coach, class_session)
+
+    log = await save_log(student, log_id, date="2027-01-12")
+
+    assert log["className"] is None

@@ -68,7 +68,10 @@ export function ClassPicker({ form }: { form: UseFormReturn<SessionFormValues> }
   });
 
   function selectClass(classSession: ClassResponse | null): void {
-    setFormClass(form, classSession);
+    // With a null `classId`, `className` belongs to a deleted class, and the server keeps it.
+    if (classSession || classId) {
+      setFormClass(form, classSession);
+    }
     setIsOpen(false);
   }
 

@@ -25,11 +25,10 @@ export function toLogContent(values: SessionFormValues): LogContent {
 export function toFormValues(content: LogContent): SessionFormValues {
   const { date, classId, durationMin, attire, rolls, games, wentWell, struggledWith, notes } =
     content;
-  const className = classId ? content.className : null;
   return {
     date,
     classId,
-    className,
+    className: content.className,
     durationMin,
     attire,
     rolls,
@@ -91,7 +90,8 @@ export function setFormClass(
 /** Returns the values of a draft. Moving it to another `date` removes its class and its games. */
 export function toDraftValues(draft: LogContent, date = draft.date): SessionFormValues {
   const losesClass = draft.classId !== null && date !== draft.date;
-  return toFormValues({ ...draft, date, ...(losesClass && { classId: null, games: [] }) });
+  const noClassValues = { classId: null, className: null, games: [] };
+  return toFormValues({ ...draft, date, ...(losesClass && noClassValues) });
 }
 
 /** Lists distinct partner names in their most recent spelling. `logs` is newest first. */

@@ -51,8 +51,13 @@ async def save_log(
 
     class_session = await find_gym_class(session, log.gym_id, request.class_id)
     await link_games(session, caller, log, request.game_ids)
+    # A deleted class leaves `class_name` without `class_id`. The name stays until `date` changes.
+    keeps_class_name = class_session is None and log.class_id is None and log.date == request.date
     apply_request(log, request)
-    link_class(log, class_session)
+    if keeps_class_name:
+        log.search_text = build_search_text(log)
+    else:
+        link_class(log, class_session)
     session.add(log)
     record_changed_day(session, log.gym_id, log.date)
     await set_award(session, user, XpSourceType.TRAINING_LOG, log.id, build_award(log))
