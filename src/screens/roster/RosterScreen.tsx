@@ -24,7 +24,7 @@ import {
 import { toggleItem } from '@/lib/arrays';
 import type { TabParamList } from '@/navigation/types';
 import { useCohorts } from '@/queries/cohorts';
-import { useStudents } from '@/queries/students';
+import { useMemberRemovalListener, useStudents } from '@/queries/students';
 
 import { AssignFocusSheet } from './AssignFocusSheet';
 import { CohortCard } from './CohortCard';
@@ -44,6 +44,10 @@ export function RosterScreen(): ReactNode {
   const cohort = cohorts.find(({ id }) => id === group);
   const inactiveOnly = group === 'inactive';
   const studentsQuery = useStudents({ search, sort, inactiveOnly, cohortId: cohort?.id });
+
+  useMemberRemovalListener((memberId) =>
+    setSelectedIds((ids) => ids.filter((id) => id !== memberId)),
+  );
 
   function closeSheet(): void {
     setOpenSheet(null);
