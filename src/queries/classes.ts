@@ -108,7 +108,10 @@ export function useClassesPreview(
 }
 
 export function useCreateClasses(): ApiMutation<typeof createClassesMutation> {
-  return useMutation({ ...createClassesMutation(), meta });
+  return useMutation({
+    ...createClassesMutation(),
+    meta: { invalidates: ['schedule', 'dashboard'] },
+  });
 }
 
 export function useUpdateClass(): ApiMutation<typeof updateClassMutation> {

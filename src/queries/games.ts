@@ -43,7 +43,10 @@ export function useGame(id: string): UseQueryResult<GameDetailResponse> {
 }
 
 export function useCreateGame(): ApiMutation<typeof createGameMutation> {
-  return useMutation({ ...createGameMutation(), meta });
+  return useMutation({
+    ...createGameMutation(),
+    meta: { invalidates: [...GAME_TAGS, 'dashboard'] },
+  });
 }
 
 export function useUpdateGame(): ApiMutation<typeof updateGameMutation> {

@@ -20,6 +20,9 @@ import { useMe } from './me';
 import { invalidateTags } from './queryClient';
 import { VIDEO_TAGS } from './videos';
 
+// The dashboard's setup checklist depends on whether the gym has a video.
+const SAVED_VIDEO_TAGS = [...VIDEO_TAGS, 'dashboard'];
+
 export interface VideoChange {
   videoId: string;
   body: VideoRequest;
@@ -76,7 +79,7 @@ async function runWithWakeLock(tag: string, task: () => Promise<void>): Promise<
 
 /** Saves a video that needs no upload. */
 export function useSaveVideo(): UseMutationResult<void, Error, VideoChange> {
-  return useMutation({ mutationFn: sendVideoChange, meta: { invalidates: VIDEO_TAGS } });
+  return useMutation({ mutationFn: sendVideoChange, meta: { invalidates: SAVED_VIDEO_TAGS } });
 }
 
 export function useVideoDrafts(): VideoDraft[] {
@@ -108,7 +111,7 @@ export function useVideoUploader(): VideoUploader {
       onProgress: (sentBytes) => setAttempt(draft.videoId, { controller, sentBytes }),
     });
     await sendVideoChange({ ...draft, body: { ...draft.body, mediaId: media.id } });
-    await invalidateTags(queryClient, VIDEO_TAGS);
+    await invalidateTags(queryClient, SAVED_VIDEO_TAGS);
   }
 
   function removeDraft({ videoId, upload }: VideoDraft): void {
