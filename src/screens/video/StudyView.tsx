@@ -15,6 +15,7 @@ import {
   SectionHeader,
   SegmentedControl,
 } from '@/components/ui';
+import { buildChapterRanges } from '@/lib/chapters';
 import { createId } from '@/lib/ids';
 
 import { ChapterList } from './ChapterList';
@@ -40,7 +41,7 @@ export function StudyView({
   onStreamRefused,
 }: StudyViewProps): ReactNode {
   const { t } = useTranslation();
-  const { chapters } = video;
+  const chapters = buildChapterRanges(video.chapters, video.media?.durationSec ?? 0);
   const playback = useVideoPlayback(video, shouldAutoplay, startSec);
   const next = useNextVideo(video.id);
   const [rate, setRate] = usePlaybackRate();
