@@ -8,7 +8,10 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short' },
   weekdayLong: { weekday: 'long' },
+  /** A bare number, for a calendar cell. */
   day: { day: 'numeric' },
+  /** The day beside a weekday or a month. */
+  inlineDay: { day: 'numeric' },
   month: { month: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   monthDayLong: { month: 'long', day: 'numeric' },
@@ -56,7 +59,10 @@ export class Formatter {
   }
 
   formatDate(date: IsoDate, style: DateStyle): string {
-    return formatWallClock(this.language, `${date}T00:00`, DATE_STYLES[style]);
+    const text = formatWallClock(this.language, `${date}T00:00`, DATE_STYLES[style]);
+    // French writes the first day of a month as an ordinal, which Intl does not produce.
+    const usesOrdinal = this.language.startsWith('fr') && style !== 'day';
+    return usesOrdinal ? text.replace(/\b1\b/, '1er') : text;
   }
 
   /** Returns "Today", "Yesterday", "Tomorrow", or the date, with its year if it is distant. */
@@ -82,8 +88,8 @@ export class Formatter {
     }
     return this.t('format.dayRange', {
       month: this.formatDate(startDate, 'month'),
-      startDay: this.formatDate(startDate, 'day'),
-      endDay: this.formatDate(endDate, 'day'),
+      startDay: this.formatDate(startDate, 'inlineDay'),
+      endDay: this.formatDate(endDate, 'inlineDay'),
     });
   }
 

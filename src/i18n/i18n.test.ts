@@ -43,3 +43,18 @@ test.each([
 ])('a duration of %i minutes reads %s', async (minutes, expected) => {
   expect((await createFormatter('en')).formatDuration(minutes)).toBe(expected);
 });
+
+test.each([
+  ['fr-CA', '2027-03-01', 'monthDayLong', '1er mars'],
+  ['fr-CA', '2027-03-21', 'monthDayLong', '21 mars'],
+  ['fr-CA', '2027-03-01', 'day', '1'],
+  ['en', '2027-03-01', 'monthDayLong', 'March 1'],
+])('in %s, %s in the style %s reads %s', async (language, date, style, expected) => {
+  expect((await createFormatter(language)).formatDate(date, style)).toBe(expected);
+});
+
+test('a French date range starts with an ordinal first day', async () => {
+  const formatter = await createFormatter('fr-CA');
+
+  expect(formatter.formatDateRange('2027-03-01', '2027-03-07')).toBe('1er – 7 mars');
+});

@@ -35,7 +35,7 @@ export function ClassAgenda({ classes, childId, action }: ClassAgendaProps): Rea
   function formatDayTitle(date: IsoDate): string {
     return date === today
       ? t('format.today')
-      : `${formatter.formatDate(date, 'weekdayLong')} ${formatter.formatDate(date, 'day')}`;
+      : `${formatter.formatDate(date, 'weekdayLong')} ${formatter.formatDate(date, 'inlineDay')}`;
   }
 
   return groupBy(classes, (item) => item.date).map(([date, dayClasses], index) => (
