@@ -167,3 +167,16 @@ test('a link to a former member says that they left', async ({ app }) => {
 
   await expect(app.getText('No longer at your gym')).toBeVisible();
 });
+
+test('removing a selected member deselects only that member', async ({ app }) => {
+  await createMember(coach, 'Priya Nair');
+  await openRoster(app);
+  await app.tapControl('Alex Martin', 'checkbox');
+  await app.tapControl('Priya Nair', 'checkbox');
+  await app.tapControl(/^Alex Martin/);
+
+  await app.tapControl('Remove from gym');
+  await app.tapInSheet('Remove from gym');
+
+  await expect(app.getText('1 selected')).toBeVisible();
+});

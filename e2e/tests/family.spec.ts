@@ -215,3 +215,21 @@ test('a parent plays a resource', async ({ app }) => {
 
   await expect.poll(() => getVideoProperty(app, 'currentTime')).toBeGreaterThan(0);
 });
+
+test('a former parent who is now a student removes a child in Settings', async ({ app }) => {
+  await createChild();
+  const { gym } = await callApi(parent, 'GET', '/me');
+  await callApi(parent, 'DELETE', `/gyms/${gym.id}/membership`);
+  const { inviteCode } = await createCoach('Diego Silva');
+  const profile = { displayName: 'Marie Tremblay', belt: 'white' };
+  await callApi(parent, 'POST', '/gyms/join', { inviteCode, role: 'student', ...profile });
+  await app.launch(parent);
+  await app.tapControl('Settings');
+  await app.tapControl(/^Léo/);
+  await app.tapInSheet('Remove child');
+  await expect(app.getControl('Remove Léo?', 'heading')).toBeVisible();
+
+  await app.tapInSheet('Remove child');
+
+  await expect.poll(listChildren).toEqual([]);
+});

@@ -173,3 +173,25 @@ test('a note is saved at the position on the timeline', async ({ app }) => {
 
   await expect(app.getControl('1:10 Elbow in')).toBeVisible();
 });
+
+test('Save is disabled until the picker returns the file', async ({ app, page }) => {
+  await openClassroom(app, await createCoach());
+  await app.tapControl('Add video');
+  await app.tapControl(/^Choose a video/);
+  const chooser = page.waitForEvent('filechooser');
+
+  await app.tapControl('Choose from your videos');
+  await chooser;
+
+  await expect(app.getControl('Save')).toBeDisabled();
+});
+
+test('a chapter that starts after the video ends is not listed', async ({ app }) => {
+  await openClassroom(app, await createCoach());
+  await submitVideo(app, createVideoFile({ durationSec: 20 }));
+
+  await app.tapControl('Half guard Technique · 2 chapters');
+
+  await expect(app.getControl(/^0:00, Why half guard/)).toBeVisible();
+  await expect(app.getControl('1:00, Knee shield')).toBeHidden();
+});

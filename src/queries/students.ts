@@ -13,7 +13,9 @@ import type {
   ListStudentsData,
   StudentDetailResponse,
   StudentResponse,
-  TrainingLogResponse, RemoveMemberData } from '@/api/generated';
+  TrainingLogResponse,
+  RemoveMemberData,
+} from '@/api/generated';
 import {
   getStudentOptions,
   listStudentLogsInfiniteOptions,
