@@ -18,7 +18,9 @@ function findChromium() {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+      ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+        path.join(directory, name),
+      ),
     );
   const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
   if (!executablePath) {
