@@ -13,8 +13,7 @@ import {
   resolveAccount,
   runSteps,
 } from '../support/screenCatalog';
-import { test } from '../support/sharedPageTest';
-import { expect } from '../support/test';
+import { expect, test } from '../support/test';
 
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -55,7 +54,7 @@ function testScreen(area: string, screen: CatalogScreen, isSeeded: boolean) {
   });
 }
 
-test.beforeEach(({ page }) => page.setViewportSize({ width: 320, height: 720 }));
+test.use({ viewport: { width: 320, height: 720 } });
 
 for (const [area, screens] of Object.entries(SCREENS_BY_AREA)) {
   for (const screen of screens) {
