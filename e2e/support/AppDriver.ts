@@ -16,12 +16,13 @@ export class AppDriver {
   /** Opens the app. With `account`, it starts signed in; a later reload keeps the app's state. */
   async launch(account?: Account) {
     if (account) {
-      await this.page.addInitScript(({ token, userId }) => {
-        if (!sessionStorage.getItem('hasLaunched')) {
-          sessionStorage.setItem('hasLaunched', 'true');
-          localStorage.setItem('authSession', JSON.stringify({ token, userId }));
-        }
-      }, account);
+      // A document of the same origin that is not the app, to reach its storage.
+      await this.page.goto('/health');
+      await this.page.evaluate(
+        ({ token, userId }) =>
+          localStorage.setItem('authSession', JSON.stringify({ token, userId })),
+        account,
+      );
     }
     await this.page.goto('/');
   }

@@ -17,12 +17,7 @@ async function openRoster(app) {
 }
 
 async function readFocusOnHome(app, account) {
-  await app.launch();
-  await app.page.evaluate(
-    (session) => localStorage.setItem('authSession', JSON.stringify(session)),
-    account,
-  );
-  await app.page.reload();
+  await app.launch(account);
   return app.getText('Focus this week').locator('+ *').textContent();
 }
 

@@ -13,7 +13,8 @@ import {
   resolveAccount,
   runSteps,
 } from '../support/screenCatalog';
-import { expect, test } from '../support/test';
+import { test } from '../support/sharedPageTest';
+import { expect } from '../support/test';
 
 async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -54,7 +55,7 @@ function testScreen(area: string, screen: CatalogScreen, isSeeded: boolean) {
   });
 }
 
-test.use({ viewport: { width: 320, height: 720 } });
+test.beforeEach(({ page }) => page.setViewportSize({ width: 320, height: 720 }));
 
 for (const [area, screens] of Object.entries(SCREENS_BY_AREA)) {
   for (const screen of screens) {
