@@ -20,7 +20,9 @@ export function createBrowserServices(): Partial<Services> {
   preventFocusScrollInSheets();
   // Sheets call this, and react-native-web does not define it.
   Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+    // The date picker's stand-in is a plain HTML input without the methods of a TextInput.
+    currentlyFocusedInput: () =>
+      document.querySelector('input:focus:not([type=date], [type=time]), textarea:focus'),
   });
   // expo-video ignores the promise of `video.play()`, which rejects if a pause comes first.
   window.addEventListener('unhandledrejection', (event) => {
