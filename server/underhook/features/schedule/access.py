@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,6 +11,8 @@ from underhook.features.accounts.authentication import Member
 from underhook.features.children.access import load_own_child, select_gym_children
 from underhook.features.children.models import Child
 from underhook.features.schedule.models import Attendee, ClassSeries, ClassSession
+
+RowT = TypeVar("RowT", ClassSession, ClassSeries)
 
 
 async def find_gym_class(
@@ -33,22 +36,32 @@ async def load_class(session: AsyncSession, member: Member, class_id: UUID) -> C
     return class_session
 
 
+async def _lock_rows(
+    session: AsyncSession,
+    member: Member,
+    model: type[RowT],
+    row_ids: Collection[UUID],
+    resource_name: str,
+) -> list[RowT]:
+    rows = list(
+        await session.scalars(
+            select(model)
+            .where(model.id.in_(row_ids), model.gym_id == member.gym_id)
+            .order_by(model.id)
+            .with_for_update(key_share=True)
+        )
+    )
+    missing_ids = set(row_ids) - {row.id for row in rows}
+    if missing_ids:
+        raise NotFoundError(resource_name, min(missing_ids))
+    return rows
+
+
 async def lock_classes(
     session: AsyncSession, member: Member, class_ids: Collection[UUID]
 ) -> list[ClassSession]:
     """Load `class_ids`, or raise 404 if any of them is outside the member's gym."""
-    classes = list(
-        await session.scalars(
-            select(ClassSession)
-            .where(ClassSession.id.in_(class_ids), ClassSession.gym_id == member.gym_id)
-            .order_by(ClassSession.id)
-            .with_for_update(key_share=True)
-        )
-    )
-    missing_ids = set(class_ids) - {class_session.id for class_session in classes}
-    if missing_ids:
-        raise NotFoundError("Class", min(missing_ids))
-    return classes
+    return await _lock_rows(session, member, ClassSession, class_ids, "Class")
 
 
 async def lock_class(session: AsyncSession, member: Member, class_id: UUID) -> ClassSession:
@@ -61,18 +74,7 @@ async def lock_series(
     session: AsyncSession, member: Member, series_ids: Collection[UUID]
 ) -> list[ClassSeries]:
     """Load `series_ids`, or raise 404 if any of them is outside the member's gym."""
-    series_list = list(
-        await session.scalars(
-            select(ClassSeries)
-            .where(ClassSeries.id.in_(series_ids), ClassSeries.gym_id == member.gym_id)
-            .order_by(ClassSeries.id)
-            .with_for_update(key_share=True)
-        )
-    )
-    missing_ids = set(series_ids) - {series.id for series in series_list}
-    if missing_ids:
-        raise NotFoundError("Class series", min(missing_ids))
-    return series_list
+    return await _lock_rows(session, member, ClassSeries, series_ids, "Class series")
 
 
 async def load_series(session: AsyncSession, member: Member, series_id: UUID) -> ClassSeries:
