@@ -3,19 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { PersonResponse } from '@/api/generated';
 import { useMembers } from '@/queries/gyms';
+import { excludeItems } from '@/queries/listState';
 
 import { Avatar } from './Avatar';
 import { useRankLabel } from './Belt';
-import {
-  EmptyState,
-  ListCard,
-  ListRow,
-  LoadMoreButton,
-  QueryView,
-  SearchField,
-  SelectionMark,
-  Sheet,
-} from './ui';
+import { EmptyState, ListRow, ListSheet, SearchField, SelectionMark } from './ui';
 
 interface MemberPickerSheetProps {
   title: string;
@@ -39,44 +31,33 @@ export function MemberPickerSheet({
   const [search, setSearch] = useState('');
   const membersQuery = useMembers(search);
 
-  function renderMembers(members: PersonResponse[]): ReactNode {
-    if (members.length === 0) {
-      return (
+  return (
+    <ListSheet
+      {...sheetProps}
+      query={excludeItems(membersQuery, excludedIds)}
+      controls={<SearchField label={t('gym.searchMembers')} onSearch={setSearch} />}
+      filter={search}
+      renderItem={(member) => (
+        <ListRow
+          role="checkbox"
+          aria-checked={selectedIds.includes(member.id)}
+          leading={<Avatar person={member} />}
+          title={member.displayName}
+          subtitle={
+            member.belt ? getRankLabel(member.belt, member.stripes) : t(`roles.${member.role}`)
+          }
+          trailing={<SelectionMark isSelected={selectedIds.includes(member.id)} />}
+          onPress={() => onToggle(member)}
+        />
+      )}
+      emptyState={
         <EmptyState
           compact
           icon="people-outline"
           title={t('gym.noMembersTitle')}
           message={t('gym.noMembersMessage')}
         />
-      );
-    }
-    return (
-      <ListCard>
-        {members.map((member) => (
-          <ListRow
-            key={member.id}
-            role="checkbox"
-            aria-checked={selectedIds.includes(member.id)}
-            leading={<Avatar person={member} />}
-            title={member.displayName}
-            subtitle={
-              member.belt ? getRankLabel(member.belt, member.stripes) : t(`roles.${member.role}`)
-            }
-            trailing={<SelectionMark isSelected={selectedIds.includes(member.id)} />}
-            onPress={() => onToggle(member)}
-          />
-        ))}
-      </ListCard>
-    );
-  }
-
-  return (
-    <Sheet {...sheetProps} fullHeight>
-      <SearchField label={t('gym.searchMembers')} onSearch={setSearch} />
-      <QueryView compact query={membersQuery}>
-        {(members) => renderMembers(members.filter((member) => !excludedIds.includes(member.id)))}
-      </QueryView>
-      <LoadMoreButton query={membersQuery} />
-    </Sheet>
+      }
+    />
   );
 }

@@ -16,11 +16,14 @@ export function useClassRosters(date: IsoDate): UseQueryResult<ClassRosterRespon
   });
 }
 
-/** Marks run in the order in which they were made. */
-export function useMarkAttendance(): ApiMutation<typeof markAttendanceMutation> {
+/** Marks run in the order in which they were made. `onError` also runs after an unmount. */
+export function useMarkAttendance(
+  onError?: (error: Error) => void,
+): ApiMutation<typeof markAttendanceMutation> {
   return useMutation({
     ...markAttendanceMutation(),
     meta: { invalidates: ['schedule', 'children'] },
     scope: { id: 'attendance' },
+    onError,
   });
 }

@@ -93,11 +93,11 @@ export function useSubscribers(search: string): PagedQuery<SubscriberResponse & 
   });
 }
 
-export function useAccessRequests(): PagedQuery<AccessRequestResponse> {
+export function useAccessRequests(): PagedQuery<AccessRequestResponse & { id: string }> {
   return useInfiniteQuery({
     ...listAccessRequestsInfiniteOptions(),
     ...cursorPagination,
-    select: flattenPages,
+    select: (data) => flattenPages(data).map((request) => ({ ...request, id: request.user.id })),
   });
 }
 

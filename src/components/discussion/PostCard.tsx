@@ -15,7 +15,7 @@ import { getPostKind } from './postKind';
 
 const PREVIEW_LINE_COUNT = 8;
 
-interface PostCardProps {
+export interface PostCardProps {
   post: PostResponse;
   onOpenMenu: (post: PostResponse) => void;
   /** Set in a list, where the card is a preview of its thread. */

@@ -6,15 +6,13 @@ import { PhaseFilter, SystemFilter } from '@/components/FilterChips';
 import {
   Column,
   EmptyState,
-  ListCard,
   ListRow,
-  LoadMoreButton,
-  QueryView,
+  ListSheet,
   SearchField,
   SelectionMark,
-  Sheet,
 } from '@/components/ui';
 import { useGames } from '@/queries/games';
+import { excludeItems } from '@/queries/listState';
 import { gamePhaseColors } from '@/theme';
 
 export interface GamePickerSheetProps {
@@ -47,47 +45,39 @@ export function GamePickerSheet({
   const gamesQuery = useGames({ search, system, phase, partnerId, excludedSystem });
   const isFiltered = Boolean(search || system || phase);
 
-  function renderGames(loadedGames: GameSummary[]): ReactNode {
-    const games = loadedGames.filter((game) => !excludedIds.includes(game.id));
-    if (games.length === 0) {
-      return (
+  return (
+    <ListSheet
+      {...sheetProps}
+      query={excludeItems(gamesQuery, excludedIds)}
+      controls={
+        <>
+          <SearchField label={t('games.search')} onSearch={setSearch} />
+          <Column>
+            <SystemFilter excludedSystem={excludedSystem} value={system} onChange={setSystem} />
+            <PhaseFilter value={phase} onChange={setPhase} />
+          </Column>
+        </>
+      }
+      filter={[search, system, phase]}
+      renderItem={(game) => (
+        <ListRow
+          role={role}
+          aria-checked={selectedIds.includes(game.id)}
+          title={game.title}
+          subtitle={`${t(`phases.${game.phase}`)} · ${t(`systems.${game.system}`)}`}
+          subtitleColor={gamePhaseColors[game.phase]}
+          trailing={<SelectionMark isSelected={selectedIds.includes(game.id)} />}
+          onPress={() => onToggle(game)}
+        />
+      )}
+      emptyState={
         <EmptyState
           compact
           icon="dice-outline"
           title={t(isFiltered ? 'library.noMatchesTitle' : 'games.noChoicesTitle')}
           message={t(isFiltered ? 'library.noMatchesMessage' : 'games.noChoicesMessage')}
         />
-      );
-    }
-    return (
-      <ListCard>
-        {games.map((game) => (
-          <ListRow
-            key={game.id}
-            role={role}
-            aria-checked={selectedIds.includes(game.id)}
-            title={game.title}
-            subtitle={`${t(`phases.${game.phase}`)} · ${t(`systems.${game.system}`)}`}
-            subtitleColor={gamePhaseColors[game.phase]}
-            trailing={<SelectionMark isSelected={selectedIds.includes(game.id)} />}
-            onPress={() => onToggle(game)}
-          />
-        ))}
-      </ListCard>
-    );
-  }
-
-  return (
-    <Sheet {...sheetProps} fullHeight>
-      <SearchField label={t('games.search')} onSearch={setSearch} />
-      <Column>
-        <SystemFilter excludedSystem={excludedSystem} value={system} onChange={setSystem} />
-        <PhaseFilter value={phase} onChange={setPhase} />
-      </Column>
-      <QueryView compact query={gamesQuery}>
-        {renderGames}
-      </QueryView>
-      <LoadMoreButton query={gamesQuery} />
-    </Sheet>
+      }
+    />
   );
 }

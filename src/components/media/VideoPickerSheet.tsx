@@ -2,16 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoSummary } from '@/api/generated';
-import {
-  EmptyState,
-  ListCard,
-  ListRow,
-  LoadMoreButton,
-  QueryView,
-  SearchField,
-  SelectionMark,
-  Sheet,
-} from '@/components/ui';
+import { EmptyState, ListRow, ListSheet, SearchField, SelectionMark } from '@/components/ui';
 import { useMe } from '@/queries/me';
 import { useVideos } from '@/queries/videos';
 
@@ -42,42 +33,32 @@ export function VideoPickerSheet({
   const [search, setSearch] = useState('');
   const videosQuery = useVideos({ coachId: useMe().id, search });
 
-  function renderVideos(videos: VideoSummary[]): ReactNode {
-    if (videos.length === 0) {
-      return (
+  return (
+    <ListSheet
+      {...sheetProps}
+      query={videosQuery}
+      controls={<SearchField label={t('video.search')} onSearch={setSearch} />}
+      filter={search}
+      renderItem={(video) => (
+        <ListRow
+          role={role}
+          aria-checked={selectedIds.includes(video.id)}
+          leading={<VideoThumbnail video={video} size="small" />}
+          title={video.title}
+          subtitle={getAudienceLabel(t, video)}
+          trailing={<SelectionMark isSelected={selectedIds.includes(video.id)} />}
+          onPress={() => onToggle(video)}
+        />
+      )}
+      skeleton={<VideoListSkeleton />}
+      emptyState={
         <EmptyState
           compact
           icon="film-outline"
           title={search ? t('common.noResults', { search }) : t('video.noVideosTitle')}
           message={search ? t('video.noResultsMessage') : t('video.noVideosMessage')}
         />
-      );
-    }
-    return (
-      <ListCard>
-        {videos.map((video) => (
-          <ListRow
-            key={video.id}
-            role={role}
-            aria-checked={selectedIds.includes(video.id)}
-            leading={<VideoThumbnail video={video} size="small" />}
-            title={video.title}
-            subtitle={getAudienceLabel(t, video)}
-            trailing={<SelectionMark isSelected={selectedIds.includes(video.id)} />}
-            onPress={() => onToggle(video)}
-          />
-        ))}
-      </ListCard>
-    );
-  }
-
-  return (
-    <Sheet {...sheetProps} fullHeight>
-      <SearchField label={t('video.search')} onSearch={setSearch} />
-      <QueryView compact query={videosQuery} skeleton={<VideoListSkeleton />}>
-        {renderVideos}
-      </QueryView>
-      <LoadMoreButton query={videosQuery} />
-    </Sheet>
+      }
+    />
   );
 }

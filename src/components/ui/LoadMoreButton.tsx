@@ -5,9 +5,14 @@ import type { ListQueryState } from '@/queries/types';
 
 import { Button } from './Button';
 
-export function loadNextPage(query: ListQueryState<unknown>): void {
-  if (query.hasNextPage) {
-    void query.fetchNextPage?.({ cancelRefetch: false });
+function loadNextPage(query: ListQueryState<unknown>): void {
+  void query.fetchNextPage?.({ cancelRefetch: false });
+}
+
+/** A list reports its end again after each render, so only the button retries a failed page. */
+export function handleEndReached(query: ListQueryState<unknown>): void {
+  if (query.hasNextPage && !query.error) {
+    loadNextPage(query);
   }
 }
 

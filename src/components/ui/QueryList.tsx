@@ -1,48 +1,69 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { ListQueryState } from '@/queries/types';
-import { spacing } from '@/theme';
+import { spacing, type SpacingName } from '@/theme';
 
-import { LoadMoreButton, loadNextPage } from './LoadMoreButton';
+import { handleEndReached, LoadMoreButton } from './LoadMoreButton';
 import { getDisplayableData, QueryFallback, StaleDataNotice } from './QueryView';
 import { useContentPadding } from './ScrollContent';
 
-interface QueryListProps<Item> extends Pick<
+export interface QueryListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onViewableItemsChanged'
+  | 'contentContainerStyle'
+  | 'getItemType'
+  | 'onViewableItemsChanged'
+  | 'refreshControl'
+  | 'renderScrollComponent'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQueryState<Item>;
   /** Rows are recycled, so a row must not keep state that belongs to its item. */
-  renderItem: (item: Item, previousItem: Item | undefined) => ReactNode;
-  /** Scrolls with the list, and stays mounted in every state. */
+  renderItem: (item: Item, previousItem: Item | undefined, nextItem: Item | undefined) => ReactNode;
+  rowGap?: SpacingName;
+  /** `header` and `footer` scroll with the list, and stay mounted in every state. */
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
+  /** Uses small cards for the offline and error states. */
+  compact?: boolean;
 }
 
 /** A virtualized list that fills a Screen, with paging, pull to refresh and every query state. */
 export function QueryList<Item extends { id: string }>({
   query,
   renderItem,
+  rowGap = 'md',
   header,
+  footer,
   emptyState,
   skeleton,
+  compact,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding();
   const items = getDisplayableData(query);
 
+  function renderEmptyList(): ReactNode {
+    if (!items) {
+      return <QueryFallback query={query} skeleton={skeleton} compact={compact} />;
+    }
+    // A caller that hides some items can hide a whole page.
+    return !query.hasNextPage && emptyState;
+  }
+
   return (
     <FlashList
-      {...listProps}
       data={items ?? []}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View style={styles.item}>{renderItem(item, items?.[index - 1])}</View>
+        <View style={[styles.item, { paddingBottom: spacing[rowGap] }]}>
+          {renderItem(item, items?.[index - 1], items?.[index + 1])}
+        </View>
       )}
       ListHeaderComponent={
         <View style={!!(header || query.error) && styles.item}>
@@ -50,11 +71,14 @@ export function QueryList<Item extends { id: string }>({
           {items && <StaleDataNotice query={query} />}
         </View>
       }
-      ListEmptyComponent={
-        <View>{items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}</View>
+      ListEmptyComponent={<View>{renderEmptyList()}</View>}
+      ListFooterComponent={
+        <View style={!!footer && styles.footer}>
+          <LoadMoreButton query={query} />
+          {footer}
+        </View>
       }
-      ListFooterComponent={<LoadMoreButton query={query} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={() => handleEndReached(query)}
       onEndReachedThreshold={1}
       // The default anchors the first visible row, which hides rows that are inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -64,10 +88,12 @@ export function QueryList<Item extends { id: string }>({
       // An open keyboard would cover the last search results.
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentPadding}
+      {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
   item: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
 });

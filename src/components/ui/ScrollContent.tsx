@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactNode, type Ref, useContext } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -19,15 +19,11 @@ export function useContentPadding(): ViewStyle {
 }
 
 /** The scrolling body of a Screen that shows server data, with pull to refresh. */
-export function ScrollContent({
-  ref,
-  children,
-}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
+export function ScrollContent({ children }: PropsWithChildren): ReactNode {
   const refreshControl = useRefreshControl();
   const contentPadding = useContentPadding();
   return (
     <ScrollView
-      ref={ref}
       tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -103,7 +103,8 @@ export const classGames = {
   removeGame: 'Remove {{title}}',
   removeMessage: 'It comes off this class only.',
   removeTitle: 'Remove “{{title}}”?',
-  showLater: 'Show later classes',
+  searchClasses: 'Search classes',
+  noResultsMessage: 'Check the spelling of the class name.',
   title: 'Class games',
 };
 

@@ -109,7 +109,8 @@ export const classGames = {
   removeGame: 'Retirer {{title}}',
   removeMessage: 'Il est retiré de ce cours seulement.',
   removeTitle: 'Retirer « {{title}} »?',
-  showLater: 'Voir les cours suivants',
+  searchClasses: 'Rechercher un cours',
+  noResultsMessage: 'Vérifiez l’orthographe du nom du cours.',
   title: 'Jeux du cours',
 };
 

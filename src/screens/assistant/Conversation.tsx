@@ -8,8 +8,8 @@ import {
   CardSkeleton,
   Column,
   EmptyState,
+  handleEndReached,
   LoadMoreButton,
-  loadNextPage,
   QueryFallback,
   ScrollContent,
 } from '@/components/ui';
@@ -66,7 +66,7 @@ export function Conversation({
       )}
       ListHeaderComponent={<Column gap="md">{children}</Column>}
       ListFooterComponent={<LoadMoreButton query={query} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={() => handleEndReached(query)}
       initialNumToRender={3}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

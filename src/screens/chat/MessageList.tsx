@@ -2,7 +2,13 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Column, IconButton, LoadMoreButton, loadNextPage, StaleDataNotice } from '@/components/ui';
+import {
+  Column,
+  handleEndReached,
+  IconButton,
+  LoadMoreButton,
+  StaleDataNotice,
+} from '@/components/ui';
 import { useSendingMessageIds } from '@/queries/messages';
 import type { ListQueryState } from '@/queries/types';
 import { colors, radii, spacing } from '@/theme';
@@ -59,7 +65,7 @@ export function MessageList({ rows, query, isGroup, onSelect }: MessageListProps
         )}
         ListFooterComponent={<LoadMoreButton query={query} />}
         initialNumToRender={20}
-        onEndReached={() => loadNextPage(query)}
+        onEndReached={() => handleEndReached(query)}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)

@@ -4,17 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { type MessageResponse, ReactionKind, type ReactionResponse } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import {
-  Icon,
-  type IconName,
-  ListCard,
-  ListRow,
-  Row,
-  Sheet,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Icon, type IconName, ListRow, ListSheet, Row, Text, Touchable } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { toLoadedList } from '@/queries/listState';
 import { useMe } from '@/queries/me';
 import { useSetMessageReaction } from '@/queries/messages';
 import { showToast } from '@/stores/toast';
@@ -100,21 +92,24 @@ export function ReactionPicker({ message, onClose }: ReactionControlProps): Reac
 
 export function ReactionsSheet({ message, onClose }: ReactionControlProps): ReactNode {
   const { t } = useTranslation();
+  const reactions = message.reactions.map((reaction) => ({ ...reaction, id: reaction.user.id }));
   return (
-    <Sheet title={t('chat.reactionCount', { count: message.reactions.length })} onClose={onClose}>
-      <ReactionPicker message={message} onClose={onClose} />
-      <ListCard>
-        {message.reactions.map(({ kind, user }) => (
-          <ListRow
-            key={user.id}
-            leading={<Avatar person={user} />}
-            title={user.displayName}
-            subtitle={t(`chat.reactions.${kind}`)}
-            trailing={<Icon {...ICONS[kind]} size={24} />}
-          />
-        ))}
-      </ListCard>
-    </Sheet>
+    <ListSheet
+      title={t('chat.reactionCount', { count: reactions.length })}
+      height="55%"
+      query={toLoadedList(reactions)}
+      controls={<ReactionPicker message={message} onClose={onClose} />}
+      renderItem={({ kind, user }) => (
+        <ListRow
+          leading={<Avatar person={user} />}
+          title={user.displayName}
+          subtitle={t(`chat.reactions.${kind}`)}
+          trailing={<Icon {...ICONS[kind]} size={24} />}
+        />
+      )}
+      emptyState={null}
+      onClose={onClose}
+    />
   );
 }
 

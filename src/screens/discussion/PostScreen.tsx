@@ -1,10 +1,11 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { parseApiError } from '@/api/ApiError';
 import type { PostResponse } from '@/api/generated';
-import { PostCard } from '@/components/discussion/PostCard';
+import type { TimecodeTarget } from '@/components/discussion/PostBody';
+import { PostCard, type PostCardProps } from '@/components/discussion/PostCard';
 import { usePostMenu } from '@/components/discussion/usePostMenu';
 import { EndedAccess } from '@/components/EndedAccess';
 import { KeyboardSpacer } from '@/components/KeyboardSpacer';
@@ -16,10 +17,8 @@ import {
   CardSkeleton,
   EmptyState,
   LoadMoreButton,
-  QueryView,
-  ScrollContent,
+  QueryList,
   SectionHeader,
-  StaleDataNotice,
   Text,
 } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
@@ -27,6 +26,28 @@ import { usePost, useReplies } from '@/queries/posts';
 import type { ListQueryState } from '@/queries/types';
 
 import { ReplyComposer } from './ReplyComposer';
+
+interface VideoSeekProps {
+  seekRequest: SeekRequest | undefined;
+  timecodeTarget: TimecodeTarget;
+}
+
+/** Returns the props of a PostCard that make its timecodes play the video of `post`. */
+function useVideoSeek(post: PostResponse): VideoSeekProps {
+  const [seekRequest, setSeekRequest] = useState<SeekRequest>();
+  return {
+    seekRequest,
+    timecodeTarget: {
+      durationSec: post.media?.durationSec ?? 0,
+      onSeek: (positionSec) => setSeekRequest({ positionSec }),
+    },
+  };
+}
+
+function VideoReplyCard(cardProps: PostCardProps): ReactNode {
+  const seekProps = useVideoSeek(cardProps.post);
+  return <PostCard {...cardProps} {...seekProps} />;
+}
 
 interface ThreadProps {
   rootPost: PostResponse;
@@ -36,31 +57,25 @@ interface ThreadProps {
 
 function Thread({ rootPost, repliesQuery, header }: ThreadProps): ReactNode {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
-  const [seekRequest, setSeekRequest] = useState<SeekRequest & { postId: string }>();
+  const listRef = useRef<FlashListRef<PostResponse>>(null);
+  const rootSeekProps = useVideoSeek(rootPost);
   const { openMenu, menuSheet } = usePostMenu(rootPost);
   const count = rootPost.replyCount;
 
-  function seekVideo(postId: string, positionSec: number): void {
-    setSeekRequest({ postId, positionSec });
-    if (postId === rootPost.id) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
+  function seekRootVideo(positionSec: number): void {
+    rootSeekProps.timecodeTarget.onSeek(positionSec);
+    listRef.current?.scrollToTop({ animated: true });
   }
 
-  /** A timecode refers to the post's own video, or without one to the root post's. */
-  function renderPost(post: PostResponse): ReactNode {
-    const { id: videoPostId, media } = post.media ? post : rootPost;
-    return (
+  /** A timecode refers to the reply's own video, or without one to the root post's. */
+  function renderReply(reply: PostResponse): ReactNode {
+    return reply.media ? (
+      <VideoReplyCard key={reply.id} post={reply} onOpenMenu={openMenu} />
+    ) : (
       <PostCard
-        key={post.id}
-        post={post}
+        post={reply}
         onOpenMenu={openMenu}
-        seekRequest={seekRequest?.postId === post.id ? seekRequest : undefined}
-        timecodeTarget={{
-          durationSec: media?.durationSec ?? 0,
-          onSeek: (positionSec) => seekVideo(videoPostId, positionSec),
-        }}
+        timecodeTarget={{ ...rootSeekProps.timecodeTarget, onSeek: seekRootVideo }}
       />
     );
   }
@@ -71,37 +86,44 @@ function Thread({ rootPost, repliesQuery, header }: ThreadProps): ReactNode {
       footer={
         <ReplyComposer
           post={rootPost}
-          onPosted={() => requestAnimationFrame(() => scrollRef.current?.scrollToEnd())}
+          onPosted={() =>
+            requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }))
+          }
         />
       }
     >
-      <ScrollContent ref={scrollRef}>
-        {repliesQuery.data && <StaleDataNotice query={repliesQuery} />}
-        {renderPost(rootPost)}
-        <SectionHeader
-          title={count > 0 ? t('discussion.replyCount', { count }) : t('discussion.replies')}
-        />
-        <LoadMoreButton query={repliesQuery} label={t('discussion.earlierReplies')} />
-        <QueryView compact query={repliesQuery} skeleton={<CardSkeleton heights={[120, 120]} />}>
-          {(replies) =>
-            replies.length > 0 ? (
-              replies.map(renderPost)
-            ) : (
-              <EmptyState
-                compact
-                icon="chatbubble-outline"
-                title={t('discussion.noRepliesTitle')}
-                message={t('discussion.noRepliesMessage')}
-              />
-            )
-          }
-        </QueryView>
-        {rootPost.media && (
-          <Text variant="secondary" color="muted" align="center">
-            {t('discussion.timecodeHint')}
-          </Text>
-        )}
-      </ScrollContent>
+      <QueryList
+        ref={listRef}
+        // The next page holds earlier replies, so it loads from the header instead of at the end.
+        query={{ ...repliesQuery, hasNextPage: false }}
+        header={
+          <>
+            <PostCard post={rootPost} onOpenMenu={openMenu} {...rootSeekProps} />
+            <SectionHeader
+              title={count > 0 ? t('discussion.replyCount', { count }) : t('discussion.replies')}
+            />
+            <LoadMoreButton query={repliesQuery} label={t('discussion.earlierReplies')} />
+          </>
+        }
+        renderItem={renderReply}
+        compact
+        skeleton={<CardSkeleton heights={[120, 120]} />}
+        emptyState={
+          <EmptyState
+            compact
+            icon="chatbubble-outline"
+            title={t('discussion.noRepliesTitle')}
+            message={t('discussion.noRepliesMessage')}
+          />
+        }
+        footer={
+          rootPost.media && (
+            <Text variant="secondary" color="muted" align="center">
+              {t('discussion.timecodeHint')}
+            </Text>
+          )
+        }
+      />
       <KeyboardSpacer />
       {menuSheet}
     </Screen>

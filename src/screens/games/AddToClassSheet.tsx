@@ -6,12 +6,12 @@ import type { ClassResponse } from '@/api/generated';
 import {
   Badge,
   Button,
-  ChoiceCard,
   EmptyState,
-  ListSkeleton,
+  ListRow,
+  ListSheet,
   Notice,
-  QueryView,
-  Sheet,
+  SearchField,
+  SelectionMark,
 } from '@/components/ui';
 import { useNow } from '@/hooks/useClock';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -19,11 +19,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useGymToday } from '@/hooks/useGymToday';
 import { toggleItem } from '@/lib/arrays';
 import { getClassPhase } from '@/lib/classes';
+import { matchesSearch } from '@/lib/text';
 import { useClassesFrom } from '@/queries/classes';
 import { useAddGameToClasses } from '@/queries/classGames';
 import { showToast } from '@/stores/toast';
-
-const PAGE_SIZE = 20;
 
 interface AddToClassSheetProps {
   gameId: string;
@@ -40,10 +39,11 @@ export function AddToClassSheet({ gameId, onClose }: AddToClassSheetProps): Reac
   const classesQuery = useClassesFrom(today);
   const addGame = useAddGameToClasses();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [search, setSearch] = useState('');
   const classes = (classesQuery.data ?? []).filter(
     (item) => getClassPhase(item, now) === 'upcoming',
   );
+  const matchingClasses = classes.filter(({ name }) => matchesSearch(name, search));
   // A selected class leaves the list when it begins or is deleted.
   const classIds = selectedIds.filter((id) => classes.some((item) => item.id === id));
   const addLabel =
@@ -63,36 +63,40 @@ export function AddToClassSheet({ gameId, onClose }: AddToClassSheetProps): Reac
 
   function renderClass({ id, name, date, startTime, games }: ClassResponse): ReactNode {
     return (
-      <ChoiceCard
-        key={id}
+      <ListRow
         role="checkbox"
+        aria-checked={classIds.includes(id)}
         title={name}
         subtitle={`${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(startTime)}`}
         trailing={
-          games.some((game) => game.id === gameId) && (
-            <Badge color="success" label={t('classGames.alreadyAdded')} />
-          )
+          <>
+            {games.some((game) => game.id === gameId) && (
+              <Badge color="success" label={t('classGames.alreadyAdded')} />
+            )}
+            <SelectionMark isSelected={classIds.includes(id)} />
+          </>
         }
-        isSelected={classIds.includes(id)}
         onPress={() => setSelectedIds((ids) => toggleItem(ids, id))}
       />
     );
   }
 
-  function renderClasses(): ReactNode {
-    return classes.length > 0 ? (
-      classes.slice(0, visibleCount).map(renderClass)
-    ) : (
-      <EmptyState
-        compact
-        icon="calendar-outline"
-        title={t('classGames.noClassesTitle')}
-        message={t('classGames.noClassesMessage')}
-        action={{ icon: 'add', label: t('schedule.addClass'), onPress: openAddClass }}
-      />
-    );
-  }
-
+  const emptyState = search ? (
+    <EmptyState
+      compact
+      icon="search"
+      title={t('common.noResults', { search })}
+      message={t('classGames.noResultsMessage')}
+    />
+  ) : (
+    <EmptyState
+      compact
+      icon="calendar-outline"
+      title={t('classGames.noClassesTitle')}
+      message={t('classGames.noClassesMessage')}
+      action={{ icon: 'add', label: t('schedule.addClass'), onPress: openAddClass }}
+    />
+  );
   const footer = (
     <>
       {addGame.error && (
@@ -112,22 +116,19 @@ export function AddToClassSheet({ gameId, onClose }: AddToClassSheetProps): Reac
     </>
   );
   return (
-    <Sheet
+    <ListSheet
       title={t('classGames.addToClass')}
+      query={{ ...classesQuery, data: classesQuery.data && matchingClasses }}
+      controls={
+        classes.length > 0 && (
+          <SearchField label={t('classGames.searchClasses')} onSearch={setSearch} />
+        )
+      }
+      filter={search}
+      renderItem={renderClass}
+      emptyState={emptyState}
       footer={classes.length > 0 && footer}
       onClose={onClose}
-    >
-      <QueryView compact query={classesQuery} skeleton={<ListSkeleton rowCount={3} />}>
-        {renderClasses}
-      </QueryView>
-      {classes.length > visibleCount && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('classGames.showLater')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
-    </Sheet>
+    />
   );
 }

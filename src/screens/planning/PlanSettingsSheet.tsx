@@ -137,7 +137,7 @@ export function PlanSettingsSheet({
   );
   return (
     <Sheet
-      fullHeight
+      height="100%"
       title={t('planning.settings')}
       subtitle={plan.isDraft ? t('planning.refillHint') : undefined}
       footer={footer}

@@ -59,16 +59,16 @@ interface AttendanceTogglesProps {
 export function AttendanceToggles({ classId, entry }: AttendanceTogglesProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const markAttendance = useMarkAttendance();
+  const markAttendance = useMarkAttendance((error) => showToast(getErrorMessage(error), 'danger'));
   const currentStatus = markAttendance.isPending
     ? markAttendance.variables.body.status
     : entry.attendanceStatus;
 
   function saveStatus(status: AttendanceStatus | null): void {
-    markAttendance.mutate(
-      { path: { id: classId }, body: { attendeeIds: [entry.attendee.id], status } },
-      { onError: (error) => showToast(getErrorMessage(error), 'danger') },
-    );
+    markAttendance.mutate({
+      path: { id: classId },
+      body: { attendeeIds: [entry.attendee.id], status },
+    });
   }
 
   return (

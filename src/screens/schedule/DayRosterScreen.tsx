@@ -1,30 +1,37 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ClassResponse, ClassRosterResponse } from '@/api/generated';
 import { CoachClassRow } from '@/components/classes/CoachClassRow';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { EmptyState, Icon, Pager, QueryView, ScrollContent } from '@/components/ui';
+import { Column, EmptyState, Icon, Pager, QueryList } from '@/components/ui';
 import { useNow } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getClassPhase } from '@/lib/classes';
-import { addDays } from '@/lib/dates';
+import { addDays, type IsoDate } from '@/lib/dates';
 import type { ScreenProps } from '@/navigation/types';
 import { useClassRosters } from '@/queries/attendance';
+import { spacing } from '@/theme';
 
-import { ClassRoster } from './ClassRoster';
 import { EditClassButton, EditClassSheet } from './EditClassSheet';
+import { RemoveAttendeeSheet } from './RemoveAttendeeSheet';
+import { RosterEntryRow } from './RosterEntryRow';
+import { buildRosterRows, type EntryRowData } from './rosterRows';
+import { RosterTools } from './RosterTools';
 
-interface RosterListProps {
-  rosters: ClassRosterResponse[];
-  requestedClassId?: string;
+interface DayState {
+  date: IsoDate;
+  expandedClassId?: string;
+  isRemovingBookings?: boolean;
 }
 
 /** Returns the requested class, or else the current or next class, or else the last. */
 function findInitialClassId(
-  { rosters, requestedClassId }: RosterListProps,
+  rosters: ClassRosterResponse[],
+  requestedClassId: string | undefined,
   now: number,
 ): string | undefined {
   const classes = rosters.map((roster) => roster.classSession);
@@ -35,70 +42,98 @@ function findInitialClassId(
   return initialClass?.id;
 }
 
-function RosterList(props: RosterListProps): ReactNode {
+export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>): ReactNode {
+  const { date, classId } = route.params;
   const { t } = useTranslation();
+  const formatter = useFormatter();
   const now = useNow();
-  const [expandedId, setExpandedId] = useState(() => findInitialClassId(props, now));
+  const rostersQuery = useClassRosters(date);
+  const rosters = rostersQuery.data;
+  const [dayState, setDayState] = useState<DayState>();
   const [editedClass, setEditedClass] = useState<ClassResponse | null>(null);
+  const [rowToRemove, setRowToRemove] = useState<EntryRowData | null>(null);
+  if (rosters && dayState?.date !== date) {
+    setDayState({ date, expandedClassId: findInitialClassId(rosters, classId, now) });
+  }
+  const { expandedClassId, isRemovingBookings = false } = dayState ?? {};
+  const day = formatter.formatDate(date, 'weekdayMonthDay');
+  const classCount = rosters?.length;
 
-  function renderRoster(roster: ClassRosterResponse): ReactNode {
+  function renderClass(roster: ClassRosterResponse): ReactNode {
     const { classSession } = roster;
-    const isExpanded = classSession.id === expandedId;
+    const isExpanded = classSession.id === expandedClassId;
     return (
-      <Fragment key={classSession.id}>
+      <Column key={classSession.id} gap="md" style={styles.classRow}>
         <CoachClassRow
           classSession={classSession}
           highlighted={isExpanded}
           isExpanded={isExpanded}
-          onPress={() => setExpandedId(isExpanded ? undefined : classSession.id)}
+          onPress={() =>
+            setDayState({ date, expandedClassId: isExpanded ? undefined : classSession.id })
+          }
           trailing={!isExpanded && <Icon name="chevron-down" size={18} color="muted" />}
           action={
             isExpanded && <EditClassButton classSession={classSession} onPress={setEditedClass} />
           }
         />
-        {isExpanded && <ClassRoster roster={roster} />}
-      </Fragment>
+        {isExpanded && <RosterTools roster={roster} />}
+      </Column>
+    );
+  }
+
+  function renderEntry(row: EntryRowData): ReactNode {
+    return (
+      <RosterEntryRow
+        row={row}
+        isRemovingBookings={isRemovingBookings}
+        onToggleRemoval={() =>
+          setDayState({ date, expandedClassId, isRemovingBookings: !isRemovingBookings })
+        }
+        onRemove={() => setRowToRemove(row)}
+      />
     );
   }
 
   return (
-    <>
-      {props.rosters.map(renderRoster)}
-      {props.rosters.length === 0 && (
-        <EmptyState
-          icon="calendar"
-          title={t('classes.noneOnDay')}
-          message={t('schedule.freeDayMessage')}
-        />
-      )}
+    <Screen header={<StackHeader title={t('dayRoster.title')} />}>
+      <QueryList
+        query={{ ...rostersQuery, data: rosters && buildRosterRows(rosters, expandedClassId) }}
+        header={
+          <>
+            <Pager
+              title={
+                classCount ? `${day} · ${t('classes.classCount', { count: classCount })}` : day
+              }
+              previousLabel={t('dayRoster.previousDay')}
+              nextLabel={t('dayRoster.nextDay')}
+              onStep={(direction) => navigation.setParams({ date: addDays(date, direction) })}
+            />
+            <GymTimeNotice />
+          </>
+        }
+        rowGap="none"
+        getItemType={(row) => row.type}
+        renderItem={(row) => (row.type === 'class' ? renderClass(row.roster) : renderEntry(row))}
+        emptyState={
+          <EmptyState
+            icon="calendar"
+            title={t('classes.noneOnDay')}
+            message={t('schedule.freeDayMessage')}
+          />
+        }
+      />
       {editedClass && (
         <EditClassSheet initialClass={editedClass} onClose={() => setEditedClass(null)} />
       )}
-    </>
-  );
-}
-
-export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>): ReactNode {
-  const { date, classId } = route.params;
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const rostersQuery = useClassRosters(date);
-  const classCount = rostersQuery.data?.length;
-  const day = formatter.formatDate(date, 'weekdayMonthDay');
-  return (
-    <Screen header={<StackHeader title={t('dayRoster.title')} />}>
-      <ScrollContent>
-        <Pager
-          title={classCount ? `${day} · ${t('classes.classCount', { count: classCount })}` : day}
-          previousLabel={t('dayRoster.previousDay')}
-          nextLabel={t('dayRoster.nextDay')}
-          onStep={(direction) => navigation.setParams({ date: addDays(date, direction) })}
+      {rowToRemove && (
+        <RemoveAttendeeSheet
+          classSession={rowToRemove.roster.classSession}
+          entry={rowToRemove.entry}
+          onClose={() => setRowToRemove(null)}
         />
-        <GymTimeNotice />
-        <QueryView query={rostersQuery}>
-          {(rosters) => <RosterList key={date} rosters={rosters} requestedClassId={classId} />}
-        </QueryView>
-      </ScrollContent>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ classRow: { paddingBottom: spacing.md } });

@@ -8,17 +8,15 @@ import {
   EmptyState,
   ErrorNotice,
   Icon,
-  ListCard,
   ListRow,
-  LoadMoreButton,
-  QueryView,
+  ListSheet,
   SearchField,
   SegmentedControl,
-  Sheet,
 } from '@/components/ui';
 import { useMarkAttendance } from '@/queries/attendance';
 import { useGymChildren } from '@/queries/children';
 import { useMembers } from '@/queries/gyms';
+import { excludeItems } from '@/queries/listState';
 import type { ListQueryState } from '@/queries/types';
 import { showToast } from '@/stores/toast';
 
@@ -76,59 +74,49 @@ export function WalkInSheet({ roster, onClose }: WalkInSheetProps): ReactNode {
     return belt ? getRankLabel(belt, stripes) : undefined;
   }
 
-  function renderCandidates(candidates: AttendeeResponse[]): ReactNode {
-    if (candidates.length === 0) {
-      return (
+  return (
+    <ListSheet
+      title={t('dayRoster.addWalkIn')}
+      subtitle={classSession.name}
+      query={excludeItems(attendeesQuery, listedIds)}
+      controls={
+        <>
+          <SegmentedControl
+            label={t('dayRoster.addWalkIn')}
+            options={GROUPS}
+            getOptionLabel={(option) => t(`dayRoster.${option}`)}
+            value={group}
+            onChange={setGroup}
+          />
+          <SearchField label={t('dayRoster.search')} onSearch={setSearch} />
+        </>
+      }
+      filter={[group, search]}
+      renderItem={(attendee) => (
+        <ListRow
+          leading={<Avatar person={attendee} />}
+          title={attendee.displayName}
+          subtitle={describeAttendee(attendee)}
+          trailing={
+            <Icon
+              name={savingIds.includes(attendee.id) ? 'checkmark-circle' : 'add-circle-outline'}
+              size={26}
+            />
+          }
+          disabled={markAttendance.isPending}
+          onPress={() => addWalkIn(attendee)}
+        />
+      )}
+      emptyState={
         <EmptyState
           compact
           icon="people-outline"
           title={t('dayRoster.noCandidatesTitle')}
           message={t('dayRoster.noCandidatesMessage')}
         />
-      );
-    }
-    return (
-      <ListCard>
-        {candidates.map((attendee) => (
-          <ListRow
-            key={attendee.id}
-            leading={<Avatar person={attendee} />}
-            title={attendee.displayName}
-            subtitle={describeAttendee(attendee)}
-            trailing={
-              <Icon
-                name={savingIds.includes(attendee.id) ? 'checkmark-circle' : 'add-circle-outline'}
-                size={26}
-              />
-            }
-            disabled={markAttendance.isPending}
-            onPress={() => addWalkIn(attendee)}
-          />
-        ))}
-      </ListCard>
-    );
-  }
-
-  return (
-    <Sheet
-      fullHeight
-      title={t('dayRoster.addWalkIn')}
-      subtitle={classSession.name}
+      }
       footer={markAttendance.isError && <ErrorNotice error={markAttendance.error} />}
       onClose={onClose}
-    >
-      <SegmentedControl
-        label={t('dayRoster.addWalkIn')}
-        options={GROUPS}
-        getOptionLabel={(option) => t(`dayRoster.${option}`)}
-        value={group}
-        onChange={setGroup}
-      />
-      <SearchField label={t('dayRoster.search')} onSearch={setSearch} />
-      <QueryView compact query={attendeesQuery}>
-        {(attendees) => renderCandidates(attendees.filter(({ id }) => !listedIds.includes(id)))}
-      </QueryView>
-      <LoadMoreButton query={attendeesQuery} />
-    </Sheet>
+    />
   );
 }

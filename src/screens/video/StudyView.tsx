@@ -7,20 +7,12 @@ import type { VideoNoteResponse, VideoResponse } from '@/api/generated';
 import { Player } from '@/components/player/Player';
 import { StudyChips } from '@/components/player/StudyChips';
 import { PLAYBACK_RATES, usePlaybackRate, useVideoPlayback } from '@/components/player/usePlayback';
-import {
-  Chip,
-  ChipGroup,
-  OptionSheet,
-  ScrollContent,
-  SectionHeader,
-  SegmentedControl,
-} from '@/components/ui';
+import { Chip, ChipGroup, OptionSheet, SectionHeader, SegmentedControl } from '@/components/ui';
 import { buildChapterRanges } from '@/lib/chapters';
 import { createId } from '@/lib/ids';
 
-import { ChapterList } from './ChapterList';
-import { NoteList } from './NoteList';
 import { NoteSheet } from './NoteSheet';
+import { StudyList } from './StudyList';
 import { useNextVideo } from './useNextVideo';
 import { VideoFooter, VideoHeading } from './VideoDetails';
 
@@ -71,6 +63,31 @@ export function StudyView({
     });
   }
 
+  const header = (
+    <>
+      <VideoHeading video={video} />
+      <ChipGroup scrollable>
+        <StudyChips
+          playback={playback}
+          chapters={chapters}
+          onSpeedPress={() => setIsChoosingRate(true)}
+        />
+        <Chip icon="bookmark-outline" label={t('video.note')} onPress={startNote} />
+      </ChipGroup>
+      {chapters.length > 0 ? (
+        <SegmentedControl
+          label={video.title}
+          options={PANELS}
+          getOptionLabel={(option) => t(`video.panels.${option}`)}
+          value={panel}
+          onChange={setPanel}
+        />
+      ) : (
+        <SectionHeader title={t('video.panels.notes')} />
+      )}
+    </>
+  );
+
   return (
     <>
       <Player
@@ -80,34 +97,15 @@ export function StudyView({
         chapters={chapters}
         onNext={next?.play}
       />
-      <ScrollContent>
-        <VideoHeading video={video} />
-        <ChipGroup scrollable>
-          <StudyChips
-            playback={playback}
-            chapters={chapters}
-            onSpeedPress={() => setIsChoosingRate(true)}
-          />
-          <Chip icon="bookmark-outline" label={t('video.note')} onPress={startNote} />
-        </ChipGroup>
-        {chapters.length > 0 ? (
-          <SegmentedControl
-            label={video.title}
-            options={PANELS}
-            getOptionLabel={(option) => t(`video.panels.${option}`)}
-            value={panel}
-            onChange={setPanel}
-          />
-        ) : (
-          <SectionHeader title={t('video.panels.notes')} />
-        )}
-        {chapters.length > 0 && panel === 'chapters' ? (
-          <ChapterList playback={playback} chapters={chapters} onPlayFrom={playFrom} />
-        ) : (
-          <NoteList videoId={video.id} onPlayFrom={playFrom} onEdit={setEditedNote} />
-        )}
-        <VideoFooter video={video} />
-      </ScrollContent>
+      <StudyList
+        videoId={video.id}
+        playback={playback}
+        chapters={panel === 'chapters' ? chapters : []}
+        header={header}
+        footer={<VideoFooter video={video} />}
+        onPlayFrom={playFrom}
+        onEditNote={setEditedNote}
+      />
       {isChoosingRate && (
         <OptionSheet
           title={t('player.speed')}
