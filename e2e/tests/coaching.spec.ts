@@ -175,3 +175,19 @@ test('removing a selected member deselects only that member', async ({ app }) =>
 
   await expect(app.getText('1 selected')).toBeVisible();
 });
+
+test('a selected member who leaves the gym is deselected', async ({ app }) => {
+  const priya = await createMember(coach, 'Priya Nair');
+  const { gym } = await callApi(priya, 'GET', '/me');
+  await app.page.clock.install();
+  await openRoster(app);
+  await app.tapControl('Alex Martin', 'checkbox');
+  await app.tapControl('Priya Nair', 'checkbox');
+  await app.tapControl('Home', 'tab');
+
+  await callApi(priya, 'DELETE', `/gyms/${gym.id}/membership`);
+  await app.page.clock.fastForward('00:15');
+  await app.tapControl('Roster', 'tab');
+
+  await expect(app.getText('1 selected')).toBeVisible();
+});

@@ -20,7 +20,11 @@ async function requestChange(
     return null;
   }
   const { games, ...fields } = change.log;
-  const body = { ...fields, gameIds: games.map((game) => game.id) };
+  const body = {
+    ...fields,
+    gameIds: games.map((game) => game.id),
+    keepsClassName: fields.className !== null,
+  };
   return (await saveTrainingLog({ path, body, signal })).data;
 }
 

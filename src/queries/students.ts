@@ -1,23 +1,21 @@
 import {
   keepPreviousData,
-  matchMutation,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import type {
   ListStudentsData,
   StudentDetailResponse,
   StudentResponse,
   TrainingLogResponse,
-  RemoveMemberData,
 } from '@/api/generated';
 import {
   getStudentOptions,
+  listStudentIdsOptions,
   listStudentLogsInfiniteOptions,
   listStudentsInfiniteOptions,
   removeMemberMutation,
@@ -39,6 +37,15 @@ export function useStudents(
   });
 }
 
+/** Returns the id of everyone in the roster, which `useStudents` loads only by page and filter. */
+export function useStudentIds(): UseQueryResult<string[]> {
+  return useQuery({
+    ...listStudentIdsOptions(),
+    select: (list) => list.items,
+    meta: { storage: 'never' },
+  });
+}
+
 export function useStudent(id: string): UseQueryResult<StudentDetailResponse> {
   return useQuery(getStudentOptions({ path: { id } }));
 }
@@ -56,35 +63,14 @@ export function useSetStudentRank(): ApiMutation<typeof setStudentRankMutation> 
   return useMutation({ ...setStudentRankMutation(), meta: { invalidates: ['dashboard', 'gyms'] } });
 }
 
-const REMOVE_MEMBER_KEY = ['removeMember'];
-
 export function useRemoveMember(onSuccess: () => void): ApiMutation<typeof removeMemberMutation> {
   const queryClient = useQueryClient();
   return useMutation({
     ...removeMemberMutation(),
-    mutationKey: REMOVE_MEMBER_KEY,
     // Leaves the member's screen first, since its query now answers 404.
     onSuccess: () => {
       onSuccess();
       void queryClient.invalidateQueries();
     },
   });
-}
-
-/** Calls `onRemoved` after `useRemoveMember` succeeds on any screen. */
-export function useMemberRemovalListener(onRemoved: (memberId: string) => void): void {
-  const mutationCache = useQueryClient().getMutationCache();
-  const handleRemoved = useEffectEvent(onRemoved);
-  useEffect(
-    () =>
-      mutationCache.subscribe(({ type, mutation }) => {
-        if (
-          type === 'updated' &&
-          matchMutation({ mutationKey: REMOVE_MEMBER_KEY, status: 'success' }, mutation)
-        ) {
-          handleRemoved((mutation.state.variables as RemoveMemberData).path.id);
-        }
-      }),
-    [mutationCache],
-  );
 }

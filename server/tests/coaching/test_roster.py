@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.account_data import get_membership_path
 from tests.support.api import parse_error
 from tests.support.coaching import put_cohort
 from tests.support.training import save_log
@@ -34,6 +35,13 @@ async def test_roster_is_sorted_across_pages(coach, sort, expected):
     later_names = await list_names(coach, sort=sort, cursor=first_page["nextCursor"])
 
     assert [first_page["items"][0]["displayName"], *later_names] == expected
+
+
+async def test_student_ids_omit_a_member_who_left(api, coach, student):
+    former_member = await api.create_member(coach, "Ben")
+    await former_member.delete(await get_membership_path(former_member))
+
+    assert await coach.get_items("/student-ids") == [str(student.id)]
 
 
 @pytest.mark.usefixtures("three_students")

@@ -56,6 +56,16 @@ async def test_editing_keeps_the_title_of_a_deleted_class(coach, student):
     assert (log["notes"], log["className"]) == ("Edited", "Fundamentals")
 
 
+async def test_edit_can_remove_the_title_of_a_deleted_class(coach, student):
+    class_session = await create_class(coach)
+    log_id = (await save_log(student, classId=class_session["id"]))["id"]
+    await delete_class(coach, class_session)
+
+    log = await save_log(student, log_id, keepsClassName=False)
+
+    assert log["className"] is None
+
+
 async def test_changing_the_date_drops_the_title_of_a_deleted_class(coach, student):
     class_session = await create_class(coach)
     log_id = (await save_log(student, classId=class_session["id"]))["id"]

@@ -24,12 +24,13 @@ import {
 import { toggleItem } from '@/lib/arrays';
 import type { TabParamList } from '@/navigation/types';
 import { useCohorts } from '@/queries/cohorts';
-import { useMemberRemovalListener, useStudents } from '@/queries/students';
+import { useStudents } from '@/queries/students';
 
 import { AssignFocusSheet } from './AssignFocusSheet';
 import { CohortCard } from './CohortCard';
 import { InviteSheet } from './InviteSheet';
 import { RosterRow } from './RosterRow';
+import { useRosterSelection } from './useRosterSelection';
 
 export function RosterScreen(): ReactNode {
   const { t } = useTranslation();
@@ -38,16 +39,12 @@ export function RosterScreen(): ReactNode {
   const group = useRoute<RouteProp<TabParamList, 'Roster'>>().params?.group;
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<RosterSort>('name');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useRosterSelection();
   const [openSheet, setOpenSheet] = useState<'focus' | 'invite' | 'sort' | null>(null);
   const cohorts = useCohorts().data ?? [];
   const cohort = cohorts.find(({ id }) => id === group);
   const inactiveOnly = group === 'inactive';
   const studentsQuery = useStudents({ search, sort, inactiveOnly, cohortId: cohort?.id });
-
-  useMemberRemovalListener((memberId) =>
-    setSelectedIds((ids) => ids.filter((id) => id !== memberId)),
-  );
 
   function closeSheet(): void {
     setOpenSheet(null);

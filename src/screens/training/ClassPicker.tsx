@@ -14,11 +14,13 @@ import { type SessionFormValues, setFormClass } from './formValues';
 interface ClassSheetProps {
   date: IsoDate;
   classId: string | null;
+  /** A deleted class leaves its name on the log, without a `classId`. */
+  className: string | null;
   onSelect: (classSession: ClassResponse | null) => void;
   onClose: () => void;
 }
 
-function ClassSheet({ date, classId, onSelect, onClose }: ClassSheetProps): ReactNode {
+function ClassSheet({ date, classId, className, onSelect, onClose }: ClassSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const classesQuery = useDayClasses(date);
@@ -50,7 +52,7 @@ function ClassSheet({ date, classId, onSelect, onClose }: ClassSheetProps): Reac
         role="radio"
         title={t('classLog.noClass')}
         subtitle={t('classLog.noClassHint')}
-        isSelected={!classId}
+        isSelected={!className}
         onPress={() => onSelect(null)}
       />
     </Sheet>
@@ -68,10 +70,7 @@ export function ClassPicker({ form }: { form: UseFormReturn<SessionFormValues> }
   });
 
   function selectClass(classSession: ClassResponse | null): void {
-    // With a null `classId`, `className` belongs to a deleted class, and the server keeps it.
-    if (classSession || classId) {
-      setFormClass(form, classSession);
-    }
+    setFormClass(form, classSession);
     setIsOpen(false);
   }
 
@@ -87,6 +86,7 @@ export function ClassPicker({ form }: { form: UseFormReturn<SessionFormValues> }
         <ClassSheet
           date={date ?? today}
           classId={classId}
+          className={className}
           onSelect={selectClass}
           onClose={() => setIsOpen(false)}
         />

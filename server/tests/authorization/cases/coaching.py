@@ -16,6 +16,7 @@ register_own_data_case("list_check_in_inbox", "GET", "/check-ins/inbox", coach_o
 register_own_data_case("list_cohorts", "GET", "/cohorts", coach_only=True)
 register_own_data_case("get_dashboard", "GET", "/dashboard", coach_only=True)
 register_own_data_case("list_students", "GET", "/students", coach_only=True)
+register_own_data_case("list_student_ids", "GET", "/student-ids", coach_only=True)
 register_own_data_case("get_leaderboard", "GET", "/leaderboard", coach_only=True)
 register_own_data_case("list_summaries", "GET", "/summaries", coach_only=True)
 register_own_data_case("replace_invite_code", "POST", "/gym/invite-code", coach_only=True)

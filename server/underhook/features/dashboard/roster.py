@@ -107,6 +107,12 @@ async def build_students(
     ]
 
 
+async def list_student_ids(session: AsyncSession, coach: Member) -> list[UUID]:
+    """Return the id of everyone in the unfiltered roster."""
+    statement = select(User.id).where(User.gym_id == coach.gym_id, User.id != coach.id)
+    return list(await session.scalars(statement))
+
+
 async def list_students(
     session: AsyncSession,
     coach: Member,

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from underhook.core.context import Transaction
 from underhook.core.pagination import Page, PageQuery
-from underhook.core.schemas import SearchQuery
+from underhook.core.schemas import ItemList, SearchQuery
 from underhook.features.accounts.access import CurrentCoach, load_gym_user
 from underhook.features.dashboard import roster, service
 from underhook.features.dashboard.schemas import (
@@ -39,6 +39,11 @@ async def list_students(
     roster_filter = roster.RosterFilter(search, cohort_id, inactive_only)
     condition = roster.build_roster_filter(coach, roster_filter)
     return await roster.list_students(session, coach, condition, sort, page)
+
+
+@router.get("/student-ids")
+async def list_student_ids(session: Transaction, coach: CurrentCoach) -> ItemList[UUID]:
+    return ItemList(items=await roster.list_student_ids(session, coach))
 
 
 @router.get("/students/{id}")

@@ -35,6 +35,9 @@ class TrainingLogRequest(ApiModel):
         default=None,
         description="Ignored unless it is a class of the gym where the log was written",
     )
+    keeps_class_name: bool = Field(
+        default=True, description="False removes the name that a deleted class left on the log"
+    )
     game_ids: Annotated[list[UUID], AfterValidator(remove_duplicates)] = Field(
         default_factory=list,
         max_length=30,

@@ -51,8 +51,9 @@ async def save_log(
 
     class_session = await find_gym_class(session, log.gym_id, request.class_id)
     await link_games(session, caller, log, request.game_ids)
-    # A deleted class leaves `class_name` without `class_id`. The name stays until `date` changes.
-    keeps_class_name = class_session is None and log.class_id is None and log.date == request.date
+    # A deleted class leaves `class_name` without `class_id`.
+    has_no_class = class_session is None and log.class_id is None
+    keeps_class_name = has_no_class and request.keeps_class_name and log.date == request.date
     apply_request(log, request)
     if keeps_class_name:
         log.search_text = build_search_text(log)
