@@ -50,7 +50,7 @@ describe('with a queued log', () => {
     test('the cached server data is removed', async () => {
       await advanceTime(5000);
 
-      expect(await AsyncStorage.getItem('queryCache:alex')).toBeNull();
+      expect(await AsyncStorage.getItem('queryCache')).toBeNull();
     });
 
     test('another account neither sees nor sends the log', async () => {

@@ -8,9 +8,11 @@ import type {
 import Constants from 'expo-constants';
 
 import { isTransientError } from '@/api/ApiError';
-import { getQueryCacheKey, useAuthStore } from '@/stores/authSession';
+import { QUERY_CACHE_KEY, useAuthStore } from '@/stores/authSession';
 
-// Android cannot read an AsyncStorage value above 2 MB.
+// Android cannot read an AsyncStorage value above 2 MB, and the cache shares a 6 MB database with
+// the outbox and the drafts.
+const MAX_SIZE_BYTES = 1_500_000;
 const MAX_RECENT_QUERY_COUNT = 60;
 const MAX_PAGE_COUNT = 2;
 
@@ -45,6 +47,20 @@ function resetQueryState(query: StoredQuery): StoredQuery {
   };
 }
 
+/** Returns those of `queries` that fit in MAX_SIZE_BYTES together, preferring the earlier ones. */
+function limitTotalSize(queries: StoredQuery[]): StoredQuery[] {
+  const keptQueries: StoredQuery[] = [];
+  let remainingBytes = MAX_SIZE_BYTES;
+  for (const query of queries) {
+    const sizeBytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (sizeBytes <= remainingBytes) {
+      keptQueries.push(query);
+      remainingBytes -= sizeBytes;
+    }
+  }
+  return keptQueries;
+}
+
 function serializeClient(client: PersistedClient): string {
   const { queries } = client.clientState;
   const requiredQueries = queries.filter((query) => query.meta?.storage === 'always');
@@ -52,7 +68,7 @@ function serializeClient(client: PersistedClient): string {
     .filter((query) => query.meta?.storage === undefined)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_RECENT_QUERY_COUNT);
-  const storedQueries = [...requiredQueries, ...recentQueries].map(resetQueryState);
+  const storedQueries = limitTotalSize([...requiredQueries, ...recentQueries].map(resetQueryState));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries: storedQueries } });
 }
 
@@ -68,12 +84,13 @@ export function createPersistOptions(
 
   return {
     persister: createAsyncStoragePersister({
-      key: getQueryCacheKey(userId),
+      key: QUERY_CACHE_KEY,
       storage: { ...AsyncStorage, setItem: setItemWhileSignedIn },
       serialize: serializeClient,
     }),
     maxAge: Infinity,
-    buster: Constants.expoConfig?.version,
+    // A cache that another account or another release wrote is dropped.
+    buster: `${userId}:${Constants.expoConfig?.version}`,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state }) =>
         state.data !== undefined && (!state.error || isTransientError(state.error)),

@@ -5,6 +5,8 @@ import type { AuthSessionResponse } from '@/api/generated';
 import type { SecureStorage } from '@/services/secureStorage';
 
 const STORAGE_KEY = 'authSession';
+/** One key for all accounts, so that storage never holds more than one cache. */
+export const QUERY_CACHE_KEY = 'queryCache';
 
 type EndReason = 'signedOut' | 'expired' | 'accountDeleted';
 
@@ -14,10 +16,6 @@ interface AuthState {
 }
 
 export const useAuthStore = create<AuthState>(() => ({ session: null, endReason: null }));
-
-export function getQueryCacheKey(userId: string): string {
-  return `queryCache:${userId}`;
-}
 
 export async function restoreAuthSession(storage: SecureStorage): Promise<void> {
   const storedSession = await storage.getItem(STORAGE_KEY);
@@ -41,6 +39,6 @@ export async function endAuthSession(storage: SecureStorage, endReason: EndReaso
   if (session) {
     useAuthStore.setState({ session: null, endReason });
     await storage.removeItem(STORAGE_KEY);
-    await AsyncStorage.removeItem(getQueryCacheKey(session.userId));
+    await AsyncStorage.removeItem(QUERY_CACHE_KEY);
   }
 }
