@@ -26,6 +26,8 @@ export interface AccountValue<Value> {
   getValue: (userId: string) => Value | undefined;
   setValue: (userId: string, value: Value | undefined) => void;
   useValue: (userId: string) => Value | undefined;
+  /** Unlike `useValue`, it causes no render while a draft is being typed. */
+  useHasValue: (userId: string) => boolean;
 }
 
 /** Declares one stored JSON value. A released `name` must keep reading its earlier shapes. */
@@ -40,5 +42,7 @@ export function defineAccountValue<Value>(name: string): AccountValue<Value> {
       useAccountValueStore.setState((state) => ({ [userId]: { ...state[userId], [name]: value } }));
     },
     useValue: (userId) => useAccountValueStore((state) => selectValue(state, userId)),
+    useHasValue: (userId) =>
+      useAccountValueStore((state) => selectValue(state, userId) !== undefined),
   };
 }

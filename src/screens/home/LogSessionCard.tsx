@@ -12,8 +12,8 @@ import { sessionDraft } from '@/stores/sessionDraft';
 function usePrompt(): 'draft' | 'trainedToday' | 'keepStreak' | 'startStreak' {
   const today = useToday();
   const logDates = useProgress().data?.logDates ?? [];
-  const draft = sessionDraft.useValue(useMe().id);
-  if (draft) {
+  const hasDraft = sessionDraft.useHasValue(useMe().id);
+  if (hasDraft) {
     return 'draft';
   }
   if (logDates.includes(today)) {
