@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useVideoPlayer } from 'expo-video';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -44,6 +45,9 @@ export function Player({ playback, id, media, chapters = [], onNext }: PlayerPro
       return () => void lockOrientation('portrait');
     }
   }, [isLandscape, lockOrientation]);
+
+  // The Modal is above every screen, so it would cover one that a tapped reminder opens.
+  useFocusEffect(useCallback(() => () => setIsFullScreen(false), []));
 
   const stage = (
     <PlayerStage

@@ -49,6 +49,14 @@ test.each([
   expect(result.current.viewProps.startsPictureInPictureAutomatically).toBe(expected);
 });
 
+test('leaving the app pauses a buffering video that cannot float', () => {
+  const { playback } = renderPlayingVideo({ isFullScreen: true });
+
+  setAppState('background');
+
+  expect(playback.state.isPlaying).toBe(false);
+});
+
 test('a pause in the floating window keeps automatic start on', () => {
   const { playback, result } = renderFloatingVideo();
 

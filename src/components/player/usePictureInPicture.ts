@@ -30,16 +30,21 @@ export function usePictureInPicture(playback: Playback, isFullScreen: boolean): 
   const resumeDeadlineRef = useRef(0);
   // On Android the full-screen Modal is a separate window, which would cover the floating video.
   const isAvailable = isSupported && !(Platform.OS === 'android' && isFullScreen);
-  const canAutoStart = Platform.OS !== 'android' || Platform.Version >= MIN_AUTO_START_API_LEVEL;
+  const canAutoStart =
+    isAvailable && (Platform.OS !== 'android' || Platform.Version >= MIN_AUTO_START_API_LEVEL);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active' && Date.now() < resumeDeadlineRef.current) {
         playback.play();
       }
+      // Android pauses only a player that is advancing. A buffering one would start unseen.
+      if (status === 'background' && !canAutoStart && playback.state.isBuffering) {
+        playback.pause();
+      }
     });
     return () => subscription.remove();
-  }, [playback]);
+  }, [playback, canAutoStart]);
 
   /**
    * Android keeps playing after the window is closed. Expanding it sends the same event, and
@@ -59,7 +64,7 @@ export function usePictureInPicture(playback: Playback, isFullScreen: boolean): 
     viewProps: {
       allowsPictureInPicture: isAvailable,
       // If this turns false while the window is open, Android never restores the app's views.
-      startsPictureInPictureAutomatically: isAvailable && canAutoStart && (isPlaying || isActive),
+      startsPictureInPictureAutomatically: canAutoStart && (isPlaying || isActive),
       // Android sends this event to every mounted view, including paused ones.
       onPictureInPictureStart: () => setIsActive(playback.state.isPlaying),
       onPictureInPictureStop: handleStop,

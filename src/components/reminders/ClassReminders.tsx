@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,13 +26,19 @@ function ReminderSync(): null {
   const bookedClasses = useBookedClasses().data;
 
   useEffect(() => {
-    if (bookedClasses && permission === 'granted') {
-      const formatter = new Formatter(language, t);
-      const reminders = buildReminders(bookedClasses, { t, formatter, preferences, displayName });
-      reminderScheduler
-        .replaceReminders(reminders, t('reminders.beforeClass'))
-        .catch(crashReporter.reportError);
+    function syncReminders(): void {
+      if (bookedClasses && permission === 'granted') {
+        const formatter = new Formatter(language, t);
+        const reminders = buildReminders(bookedClasses, { t, formatter, preferences, displayName });
+        reminderScheduler
+          .replaceReminders(reminders, t('reminders.beforeClass'))
+          .catch(crashReporter.reportError);
+      }
     }
+
+    syncReminders();
+    // Android makes a reminder exact only if it is scheduled after the user allows exact alarms.
+    return focusManager.subscribe((isFocused) => isFocused && syncReminders());
   }, [
     bookedClasses,
     permission,

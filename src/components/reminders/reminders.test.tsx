@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -131,13 +132,39 @@ test('the first booking asks for permission, then schedules', async () => {
   expect(scheduledTimes).toEqual(['19:00']);
 });
 
+function tapLastReminder() {
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => handleResponse({ notification: { request } }));
+}
+
 test('a tapped reminder opens its class', async () => {
   respondTo('GET /classes/class-1', buildClass({ reservations: [OWN_BOOKING] }));
   await launchApp();
-  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
-  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
-  act(() => handleResponse({ notification: { request } }));
+  tapLastReminder();
 
   expect(await screen.findByText('You’re booked')).toBeOnTheScreen();
+});
+
+test('a tapped reminder closes the open sheet', async () => {
+  await launchApp();
+  await pressControl('Settings');
+  await pressControl('Sign out');
+  await screen.findByText('Sign out of Underhook?');
+
+  tapLastReminder();
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});
+
+test('reminders are scheduled again when the app returns to the foreground', async () => {
+  await launchApp();
+  act(() => focusManager.setFocused(false));
+  scheduledTimes = [];
+
+  act(() => focusManager.setFocused(true));
+  await advanceTime();
+
+  expect(scheduledTimes).toEqual(['19:00']);
 });

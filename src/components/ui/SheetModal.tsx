@@ -4,12 +4,14 @@ import {
   BottomSheetModal,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet } from '@/stores/openSheets';
 import { colors, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -86,15 +88,22 @@ export function SheetModal({
   hasNativeGestures = false,
   children,
 }: SheetModalProps): ReactNode {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const unmountedModalRef = useRef<BottomSheetModal>(null);
   const snapPoints = useMemo(() => height && [height], [height]);
 
+  const handleScreenBlur = useEffectEvent(onClose);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
+
+  useEffect(() => registerOpenSheet(), []);
+
+  // The portal is above every screen, so it would cover one that a tapped reminder opens.
+  useEffect(() => navigation.addListener('blur', () => handleScreenBlur()), [navigation]);
 
   useEffect(() => {
     Keyboard.dismiss();

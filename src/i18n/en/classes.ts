@@ -103,6 +103,8 @@ export const reminders = {
   beforeClassHint: 'Before each booked class',
   beforeClassTitle: '{{name}} at {{time}}',
   blocked: 'Notifications are off for Underhook. Updates still show on the bell.',
+  exactAlarms: 'Get reminders on time',
+  exactAlarmsHint: 'Android can delay them unless you allow “Alarms & reminders”.',
   leadTime: 'Remind me',
   leadTimeValue: '{{duration}} before',
   openSettings: 'Turn on',

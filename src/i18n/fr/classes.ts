@@ -105,6 +105,8 @@ export const reminders = {
   beforeClassHint: 'Avant chaque cours réservé',
   beforeClassTitle: '{{name}} à {{time}}',
   blocked: 'Les notifications d’Underhook sont désactivées. Les nouvelles restent sous la cloche.',
+  exactAlarms: 'Recevoir les rappels à l’heure',
+  exactAlarmsHint: 'Android peut les retarder si vous n’autorisez pas « Alarmes et rappels ».',
   leadTime: 'Me prévenir',
   leadTimeValue: '{{duration}} avant',
   openSettings: 'Activer',

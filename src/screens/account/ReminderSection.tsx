@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { ListCard, ListRow, Notice, OptionSheet, SectionHeader, SwitchRow } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -11,6 +11,8 @@ import {
 } from '@/hooks/useReminderSettings';
 
 const LEAD_TIME_OPTIONS_MIN = [15, 30, 60, 120, 180];
+// From this API level, Android denies exact alarms until the user allows them in its settings.
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
 
 export function ReminderSection(): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +23,8 @@ export function ReminderSection(): ReactNode {
   const [isChoosingLeadTime, setIsChoosingLeadTime] = useState(false);
   const hasReminders = preferences.remindsBeforeClass || preferences.remindsAfterClass;
   const lacksPermission = permission === 'requestable' || permission === 'blocked';
+  const needsExactAlarmOptIn =
+    Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
 
   function formatLeadTime(leadTimeMin: number): string {
     return t('reminders.leadTimeValue', { duration: formatter.formatDuration(leadTimeMin) });
@@ -75,6 +79,14 @@ export function ReminderSection(): ReactNode {
           value={preferences.remindsAfterClass}
           onChange={(isOn) => setReminder('remindsAfterClass', isOn)}
         />
+        {hasReminders && permission === 'granted' && needsExactAlarmOptIn && (
+          <ListRow
+            icon="settings-outline"
+            title={t('reminders.exactAlarms')}
+            subtitle={t('reminders.exactAlarmsHint')}
+            onPress={() => Linking.openSettings()}
+          />
+        )}
       </ListCard>
       {isChoosingLeadTime && (
         <OptionSheet
