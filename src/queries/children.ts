@@ -38,7 +38,6 @@ export function useGymChildren(search = ''): PagedQuery<GymChildResponse> {
     ...cursorPagination,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    meta: search ? { storage: 'never' } : undefined,
   });
 }
 

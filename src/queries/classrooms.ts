@@ -61,7 +61,6 @@ export function useClassroomItems(
     placeholderData: filter.search ? keepPreviousData : undefined,
     refetchInterval: ({ state }) =>
       getProcessingPollInterval(state.data && flattenPages(state.data)),
-    meta: filter.search ? { storage: 'never' } : undefined,
   });
 }
 

@@ -34,7 +34,6 @@ export function useGames(filter: GameFilter): PagedQuery<GameResponse> {
     ...cursorPagination,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    meta: filter.search ? { storage: 'never' } : undefined,
   });
 }
 

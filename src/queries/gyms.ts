@@ -33,7 +33,6 @@ export function useMembers(search = ''): PagedQuery<PersonResponse> {
     ...cursorPagination,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    meta: search ? { storage: 'never' } : undefined,
   });
 }
 

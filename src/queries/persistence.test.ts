@@ -4,6 +4,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { listGamesQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { startAuthSession } from '@/stores/authSession';
 
 import { createPersistOptions } from './persistence';
@@ -54,6 +55,12 @@ test('an oversized query does not displace the others', async () => {
   await cacheQuery('games', 'Inside knee');
 
   expect(await listRestoredNames()).toEqual(['games']);
+});
+
+test('a search result is not stored', async () => {
+  queryClient.setQueryData(listGamesQueryKey({ query: { search: 'knee' } }), { items: [] });
+
+  expect(await listRestoredNames()).toEqual([]);
 });
 
 test('another account does not restore the cache', async () => {

@@ -22,6 +22,11 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
+/** A generated query key holds the request's query parameters. */
+function isSearchResult({ queryKey: [request] }: StoredQuery): boolean {
+  return Boolean((request as { query?: { search?: string } }).query?.search);
+}
+
 function truncatePages(data: unknown): unknown {
   if (!isInfiniteData(data)) {
     return data;
@@ -65,7 +70,7 @@ function serializeClient(client: PersistedClient): string {
   const { queries } = client.clientState;
   const requiredQueries = queries.filter((query) => query.meta?.storage === 'always');
   const recentQueries = queries
-    .filter((query) => query.meta?.storage === undefined)
+    .filter((query) => query.meta?.storage === undefined && !isSearchResult(query))
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .slice(0, MAX_RECENT_QUERY_COUNT);
   const storedQueries = limitTotalSize([...requiredQueries, ...recentQueries].map(resetQueryState));

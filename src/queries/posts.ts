@@ -44,7 +44,6 @@ export function usePosts(coachId: string, filter: PostFilter): PagedQuery<PostRe
     placeholderData: filter.search ? keepPreviousData : undefined,
     refetchInterval: ({ state }) =>
       getProcessingPollInterval(state.data && flattenPages(state.data)),
-    meta: filter.search ? { storage: 'never' } : undefined,
   });
 }
 

@@ -6,7 +6,7 @@ declare module '@tanstack/react-query' {
   interface Register {
     /** `invalidates` lists the OpenAPI tags whose queries the mutation makes stale. */
     mutationMeta: { invalidates?: string[] };
-    /** `storage` overrides the default, which stores the most recently fetched queries. */
+    /** `storage` overrides the default, which stores recent queries other than searches. */
     queryMeta: { storage?: 'always' | 'never' };
   }
 }

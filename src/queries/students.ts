@@ -33,7 +33,6 @@ export function useStudents(
     ...cursorPagination,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    meta: query.search ? { storage: 'never' } : undefined,
   });
 }
 

@@ -89,7 +89,6 @@ export function useSubscribers(search: string): PagedQuery<SubscriberResponse & 
     select: (data) =>
       flattenPages(data).map((row) => ({ ...row, id: `${row.user.id}/${row.source}` })),
     placeholderData: keepPreviousData,
-    meta: search ? { storage: 'never' } : undefined,
   });
 }
 

@@ -47,7 +47,7 @@ export function useTrainingLogs(filter?: LogFilter): ListQueryState<TrainingLog>
     ...cursorPagination,
     select: flattenPages,
     ...(!filter && { meta: { storage: 'always' } }),
-    ...(filter?.search && { meta: { storage: 'never' }, placeholderData: keepPreviousData }),
+    ...(filter?.search && { placeholderData: keepPreviousData }),
   });
 
   function isMatch(log: TrainingLog): boolean {

@@ -46,7 +46,6 @@ export function useVideos(filter: ListVideosData['query'] = {}): PagedQuery<Vide
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) =>
       getProcessingPollInterval(state.data && flattenPages(state.data)),
-    meta: filter.search ? { storage: 'never' } : undefined,
   });
 }
 

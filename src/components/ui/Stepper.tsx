@@ -35,7 +35,7 @@ function parseInteger(text: string): number {
 }
 
 /** A whole number that can be stepped or typed. */
-export function Stepper({
+function Stepper({
   value,
   onChange,
   limits,
