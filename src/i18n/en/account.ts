@@ -75,6 +75,7 @@ export const notifications = {
   emptyTitle: 'You’re all caught up',
   markAllRead: 'Mark all as read',
   memberJoined: '{{name}} joined your gym',
+  needsUpdate: 'Update Underhook to see this notification',
   title: 'Notifications',
   unread: 'New',
 };

@@ -77,6 +77,7 @@ export const notifications = {
   emptyTitle: 'Vous êtes à jour',
   markAllRead: 'Tout marquer comme lu',
   memberJoined: '{{name}} a rejoint votre club',
+  needsUpdate: 'Mettez Underhook à jour pour voir cette notification',
   title: 'Notifications',
   unread: 'Nouveau',
 };

@@ -34,6 +34,15 @@ function presentMemberJoined({ t, navigation, actor }: PresenterContext): Presen
   };
 }
 
+/** A server that is newer than the installed app can send a kind that the types do not list. */
+function presentUnknownKind(_content: never, { t }: PresenterContext): Presentation {
+  return {
+    icon: 'notifications',
+    title: t('notifications.needsUpdate'),
+    openSubject: () => undefined,
+  };
+}
+
 export function presentNotification(
   content: NotificationResponse['content'],
   context: PresenterContext,
@@ -79,5 +88,7 @@ export function presentNotification(
       return presentReportReceived(context);
     case 'member_joined':
       return presentMemberJoined(context);
+    default:
+      return presentUnknownKind(content, context);
   }
 }
