@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { GamePhase, GameSummary, System } from '@/api/generated';
 import { PhaseFilter, SystemFilter } from '@/components/FilterChips';
@@ -43,6 +44,8 @@ export function GamePickerSheet({
   const [system, setSystem] = useState<System>();
   const [phase, setPhase] = useState<GamePhase>();
   const gamesQuery = useGames({ search, system, phase, partnerId, excludedSystem });
+  // On a small phone, the filters and the keyboard together leave no room for results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFiltered = Boolean(search || system || phase);
 
   return (
@@ -52,10 +55,12 @@ export function GamePickerSheet({
       controls={
         <>
           <SearchField label={t('games.search')} onSearch={setSearch} />
-          <Column>
-            <SystemFilter excludedSystem={excludedSystem} value={system} onChange={setSystem} />
-            <PhaseFilter value={phase} onChange={setPhase} />
-          </Column>
+          {!isKeyboardVisible && (
+            <Column>
+              <SystemFilter excludedSystem={excludedSystem} value={system} onChange={setSystem} />
+              <PhaseFilter value={phase} onChange={setPhase} />
+            </Column>
+          )}
         </>
       }
       filter={[search, system, phase]}

@@ -2,6 +2,7 @@ import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
@@ -40,7 +41,9 @@ export function ListSheet<Item extends { id: string }>({
 }: ListSheetProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   const renderScrollComponent = useBottomSheetScrollableCreator();
-  const bottomPadding = useSafeAreaInsets().bottom + spacing.lg;
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const bottomPadding = isKeyboardVisible ? spacing.md : insets.bottom + spacing.lg;
   // The sheet has no height until after its first layout, and an unbounded list mounts every row.
   const maxHeight = useWindowDimensions().height;
   const filterKey = JSON.stringify(filter);

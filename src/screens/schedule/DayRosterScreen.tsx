@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +20,7 @@ import { spacing } from '@/theme';
 import { EditClassButton, EditClassSheet } from './EditClassSheet';
 import { RemoveAttendeeSheet } from './RemoveAttendeeSheet';
 import { RosterEntryRow } from './RosterEntryRow';
-import { buildRosterRows, type EntryRowData } from './rosterRows';
+import { buildRosterRows, type EntryRowData, type RosterRowData } from './rosterRows';
 import { RosterTools } from './RosterTools';
 
 interface DayState {
@@ -49,6 +50,7 @@ export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>)
   const now = useNow();
   const rostersQuery = useClassRosters(date);
   const rosters = rostersQuery.data;
+  const listRef = useRef<FlashListRef<RosterRowData>>(null);
   const [dayState, setDayState] = useState<DayState>();
   const [editedClass, setEditedClass] = useState<ClassResponse | null>(null);
   const [rowToRemove, setRowToRemove] = useState<EntryRowData | null>(null);
@@ -59,6 +61,13 @@ export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>)
   const day = formatter.formatDate(date, 'weekdayMonthDay');
   const classCount = rosters?.length;
 
+  /** A long roster that collapses above `roster` would move it off the screen. */
+  function expandClass(roster: ClassRosterResponse): void {
+    setDayState({ date, expandedClassId: roster.classSession.id });
+    const index = rosters?.indexOf(roster) ?? 0;
+    requestAnimationFrame(() => listRef.current?.scrollToIndex({ index, viewPosition: 0.25 }));
+  }
+
   function renderClass(roster: ClassRosterResponse): ReactNode {
     const { classSession } = roster;
     const isExpanded = classSession.id === expandedClassId;
@@ -68,9 +77,7 @@ export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>)
           classSession={classSession}
           highlighted={isExpanded}
           isExpanded={isExpanded}
-          onPress={() =>
-            setDayState({ date, expandedClassId: isExpanded ? undefined : classSession.id })
-          }
+          onPress={() => (isExpanded ? setDayState({ date }) : expandClass(roster))}
           trailing={!isExpanded && <Icon name="chevron-down" size={18} color="muted" />}
           action={
             isExpanded && <EditClassButton classSession={classSession} onPress={setEditedClass} />
@@ -97,6 +104,7 @@ export function DayRosterScreen({ navigation, route }: ScreenProps<'DayRoster'>)
   return (
     <Screen header={<StackHeader title={t('dayRoster.title')} />}>
       <QueryList
+        ref={listRef}
         query={{ ...rostersQuery, data: rosters && buildRosterRows(rosters, expandedClassId) }}
         header={
           <>

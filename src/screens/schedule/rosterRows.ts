@@ -18,6 +18,8 @@ export interface EntryRowData {
   entry: RosterEntryResponse;
 }
 
+export type RosterRowData = ClassRowData | EntryRowData;
+
 function buildEntryRows(roster: ClassRosterResponse): EntryRowData[] {
   return SECTIONS.flatMap((section) =>
     roster[section].map((entry, index) => ({
@@ -35,7 +37,7 @@ function buildEntryRows(roster: ClassRosterResponse): EntryRowData[] {
 export function buildRosterRows(
   rosters: ClassRosterResponse[],
   expandedClassId: string | undefined,
-): (ClassRowData | EntryRowData)[] {
+): RosterRowData[] {
   return rosters.flatMap((roster) => {
     const { id } = roster.classSession;
     return [
