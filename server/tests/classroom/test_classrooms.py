@@ -117,6 +117,16 @@ async def test_search_returns_the_matching_chapter(coach, subscriber):
     assert item["matchedChapters"] == [{"startSec": 724, "title": "Knee shield"}]
 
 
+async def test_search_omits_a_chapter_past_the_end(context, coach, subscriber):
+    chapters = [{"startSec": 0, "title": "Knee cut"}, {"startSec": 724, "title": "Knee shield"}]
+    video = await create_uploaded_video(context, coach, chapters=chapters)
+    await put_item(coach, video, await create_label(coach, "Guard"))
+
+    [item] = await subscriber.get_items(f"/classrooms/{coach.id}/items", search="knee")
+
+    assert item["matchedChapters"] == [{"startSec": 0, "title": "Knee cut"}]
+
+
 async def test_continue_watching_is_the_latest_unfinished_item(coach, subscriber):
     await put_progress(subscriber, await create_item(coach, title="Older"), 60)
     await put_progress(subscriber, await create_item(coach, title="Latest"), 60)

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import parse_error
-from tests.support.classroom import create_video, put_video
+from tests.support.classroom import create_uploaded_video, create_video, put_video
 
 
 async def list_titles(client, **params):
@@ -51,6 +51,15 @@ async def test_chapters_are_sorted_by_start(coach):
     video = await create_video(coach, chapters=chapters)
 
     assert [chapter["title"] for chapter in video["chapters"]] == ["Intro", "Knee shield"]
+
+
+async def test_chapter_past_the_end_is_not_counted(context, coach):
+    chapters = [{"startSec": 0, "title": "Intro"}, {"startSec": 724, "title": "Knee shield"}]
+    await create_uploaded_video(context, coach, chapters=chapters)
+
+    [video] = await coach.get_items("/videos")
+
+    assert video["chapterCount"] == 1
 
 
 @pytest.mark.parametrize(

@@ -13,6 +13,7 @@ from underhook.features.library.access import build_openable_video_filter, load_
 from underhook.features.library.models import Video, VideoKind, WatchProgress
 from underhook.features.library.schemas import Chapter, VideoSummary
 from underhook.features.library.summaries import list_video_summaries
+from underhook.features.media.schemas import MediaResponse
 from underhook.features.subscriptions.access import build_access_filter
 
 ITEM_ORDER: list[SortColumn] = [
@@ -48,11 +49,11 @@ async def fetch_summaries(
     return await list_video_summaries(session, settings, user_id, video_ids)
 
 
-def find_matching_chapters(video: Video, search: str) -> list[Chapter]:
+def find_matching_chapters(video: Video, media: MediaResponse | None, search: str) -> list[Chapter]:
     words = normalize_search_text(search).split()
     matches = [
         Chapter.model_validate(chapter)
-        for chapter in video.chapters
+        for chapter in video.list_playable_chapters(media.duration_sec if media else None)
         if words and all(word in normalize_search_text(chapter["title"]) for word in words)
     ]
     return matches[:MAX_MATCHED_CHAPTER_COUNT]
@@ -76,13 +77,13 @@ async def list_items(
     sort_columns = ITEM_ORDER[1:] if item_filter.tab_id else ITEM_ORDER
     videos, next_cursor = await fetch_page(session, statement, page, sort_columns)
 
-    chapters_by_id = {
-        video.id: find_matching_chapters(video, item_filter.search) for video in videos
-    }
-    items = [
-        ClassroomItemResponse(**dict(summary), matched_chapters=chapters_by_id[summary.id])
-        for summary in await list_video_summaries(session, settings, user_id, list(chapters_by_id))
-    ]
+    video_by_id = {video.id: video for video in videos}
+    items = []
+    for summary in await list_video_summaries(session, settings, user_id, list(video_by_id)):
+        chapters = find_matching_chapters(
+            video_by_id[summary.id], summary.media, item_filter.search
+        )
+        items.append(ClassroomItemResponse(**dict(summary), matched_chapters=chapters))
     return Page(items=items, next_cursor=next_cursor)
 
 

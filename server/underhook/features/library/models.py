@@ -1,3 +1,4 @@
+import math
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
@@ -51,6 +52,11 @@ class Video(Base):
     created_at: Mapped[CreatedAt]
 
     media: Mapped[Media | None] = relationship(lazy="raise")
+
+    def list_playable_chapters(self, duration_sec: int | None) -> list[dict[str, Any]]:
+        """Omit the chapters past the end. They can be saved before `duration_sec` is known."""
+        end_sec = duration_sec or math.inf
+        return [chapter for chapter in self.chapters if chapter["start_sec"] < end_sec]
 
 
 class WatchProgress(Base):

@@ -22,7 +22,7 @@ def build_video_summary(
         source=classify_source(video.link_url),
         media=build_media_response(settings, media) if media else None,
         duration_sec=media.duration_sec if media else reported_duration_sec,
-        chapter_count=len(video.chapters),
+        chapter_count=len(video.list_playable_chapters(media.duration_sec if media else None)),
         position_sec=progress.position_sec if progress else 0,
         is_watched=progress.is_watched if progress else False,
     )
