@@ -9,6 +9,10 @@ from underhook.features.accounts.service import delete_expired_auth_records
 from underhook.features.feedback.advice import GENERATE_ADVICE_JOB
 from underhook.features.media.cleanup import delete_unused_media
 from underhook.features.media.processing import CONVERT_VIDEO_JOB, ENCODE_LONG_VIDEO_JOB
+from underhook.features.moderation.escalations import (
+    MAIL_ESCALATION_JOB,
+    delete_expired_escalations,
+)
 from underhook.features.summaries.generation import generate_due_summaries, revise_changed_summaries
 from underhook.jobs.worker import poll_jobs
 
@@ -16,6 +20,7 @@ JOB_DEFINITIONS = [
     CONVERT_VIDEO_JOB,
     ENCODE_LONG_VIDEO_JOB,
     GENERATE_ADVICE_JOB,
+    MAIL_ESCALATION_JOB,
 ]
 
 
@@ -23,6 +28,7 @@ def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     """Every process runs these periodic tasks, so each must be safe to run concurrently."""
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(delete_expired_auth_records, "interval", hours=1, args=[context])
+    scheduler.add_job(delete_expired_escalations, "interval", hours=1, args=[context])
     scheduler.add_job(delete_unused_media, "interval", minutes=1, args=[context])
     for definition in JOB_DEFINITIONS:
         scheduler.add_job(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReportReason, type ReportRequest } from '@/api/generated';
 import { ReportRequestSchema } from '@/api/generated/schemas.gen';
+import { useOperator } from '@/queries/operator';
 import { useCreateReport } from '@/queries/reports';
 import { showToast } from '@/stores/toast';
 
@@ -26,11 +27,22 @@ interface ReportSheetProps extends ReportSubject {
   onClose: () => void;
 }
 
+function RecipientNotice({ kind }: Pick<ReportSubject, 'kind'>): ReactNode {
+  const { t } = useTranslation();
+  const { data: operator } = useOperator();
+  if (kind === 'assistant_answer' || kind === 'advice') {
+    return <Notice icon="shield-checkmark" message={t('report.generatedPrivacy')} />;
+  }
+  // Until `operator` loads, the notice names every possible recipient.
+  const isCoachOnly = operator?.email === null;
+  const escalation = isCoachOnly ? t('report.coachOnly') : t('report.escalation');
+  return <Notice icon="shield-checkmark" message={`${t('report.privacy')} ${escalation}`} />;
+}
+
 function ReportForm({ kind, subjectId, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation();
   const createReport = useCreateReport();
   const { control, handleSubmit } = useForm<ReportValues>({ defaultValues: { note: '' } });
-  const isGenerated = kind === 'assistant_answer' || kind === 'advice';
 
   function handleSent(): void {
     showToast(t('report.sent'));
@@ -70,10 +82,7 @@ function ReportForm({ kind, subjectId, onClose }: ReportSheetProps): ReactNode {
         label={t('report.note')}
         limits={ReportRequestSchema.properties.note}
       />
-      <Notice
-        icon="shield-checkmark"
-        message={isGenerated ? t('report.generatedPrivacy') : t('report.privacy')}
-      />
+      <RecipientNotice kind={kind} />
       <ErrorNotice error={createReport.error} />
       <Button
         label={t('report.send')}

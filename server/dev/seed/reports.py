@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.discussions import PostEntry, add_post, index_users_by_name
 from dev.seed.gyms import SeedGym
 from underhook.core.clock import get_utc_now
+from underhook.core.settings import Settings
 from underhook.features.moderation.models import ReportKind, ReportReason
 from underhook.features.moderation.schemas import ReportRequest
 from underhook.features.moderation.service import create_report
@@ -15,7 +16,7 @@ ADVERTISEMENT = PostEntry(
 )
 
 
-async def seed_reports(session: AsyncSession, seed: SeedGym) -> None:
+async def seed_reports(session: AsyncSession, settings: Settings, seed: SeedGym) -> None:
     post = await add_post(session, seed, seed.coach.id, ADVERTISEMENT)
     post.created_at = get_utc_now() - timedelta(days=5)
     request = ReportRequest(
@@ -25,4 +26,4 @@ async def seed_reports(session: AsyncSession, seed: SeedGym) -> None:
         note="Not about training, and it’s the second time.",
     )
     reporter = index_users_by_name(seed)["Nadia Petrova"]
-    await create_report(session, seed.build_member(reporter), request)
+    await create_report(session, settings, seed.build_member(reporter), request)

@@ -29,7 +29,7 @@ async def seed_database(context: AppContext) -> None:
         await seed_paths(session, seed)
         await seed_challenges(session, context.services.media_storage, seed)
         await seed_discussions(session, context.services.media_storage, seed)
-        await seed_reports(session, seed)
+        await seed_reports(session, context.settings, seed)
         await seed_conversations(session, seed)
         await seed_coaching(session, seed)
     await seed_assistant(context, seed)

@@ -74,6 +74,7 @@ async def use_discussion(coach, member, teammate):
     parse_json(await put_flag(member, reply, "liked"))
     await create_report(member, "reply", reply["id"])
     await create_report(teammate, "post", post["id"])
+    await create_report(member, "post", (await create_post(coach, coach))["id"])
 
 
 async def use_chat(context, coach, member, teammate):

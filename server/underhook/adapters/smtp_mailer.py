@@ -47,5 +47,6 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.text_body)
-        message.add_alternative(mail.html_body, subtype="html")
+        if mail.html_body:
+            message.add_alternative(mail.html_body, subtype="html")
         return message

@@ -12,7 +12,7 @@ class Mail:
     recipient: str
     subject: str
     text_body: str
-    html_body: str
+    html_body: str | None = None
 
 
 class MailDeliveryError(Exception):

@@ -14,6 +14,7 @@ class JobKind(StrEnum):
     CONVERT_VIDEO = auto()
     ENCODE_LONG_VIDEO = auto()
     GENERATE_ADVICE = auto()
+    MAIL_ESCALATION = auto()
 
 
 class Job(Base):

@@ -28,6 +28,7 @@ export const privacy = {
       paragraphs: [
         'Your e-mail address, your video notes and your conversations with the assistant. If you report an answer, your coach sees that answer.',
         'The people who run the service can access stored data, including messages, which aren’t end-to-end encrypted.',
+        'A report about something the coach wrote is also e-mailed to them, if they list an address below. It holds the content, the note, the gym, and the name and e-mail address of the reporter and the coach.',
       ],
     },
     coach: {
@@ -62,7 +63,7 @@ export const privacy = {
     services: {
       title: 'Other services',
       paragraphs: [
-        'A mail provider delivers your sign-in codes. Your app store handles payments, and we never see your card. A video or link hosted elsewhere is loaded from that site.',
+        'A mail provider delivers your sign-in codes, and reports about a coach. Your app store handles payments, and we never see your card. A video or link hosted elsewhere is loaded from that site.',
         'If the app crashes, it may send a technical report about your phone and the fault. The report holds neither your name nor anything you wrote.',
       ],
     },
@@ -70,7 +71,7 @@ export const privacy = {
       title: 'Your choices',
       paragraphs: [
         'In Settings you can export your data, leave your gym or delete your account. Leaving a gym keeps your log and XP.',
-        'We keep your data until you delete it. Deleting your account removes your records, your children’s records and your uploads. Copies in backups go when those backups are replaced.',
+        'We keep your data until you delete it. Deleting your account removes your records, your children’s records and your uploads. Copies in backups go when those backups are replaced. A report that was already e-mailed isn’t recalled.',
       ],
     },
   },

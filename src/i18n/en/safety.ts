@@ -75,6 +75,9 @@ export const report = {
     post: 'Report post',
     reply: 'Report reply',
   },
+  coachOnly: 'If the coach wrote it, no one else gets your report.',
+  escalation:
+    'If the coach wrote it, the people who run this service get it too, with your name and e-mail address.',
   generatedPrivacy:
     'Your coach gets a copy of this text with your name. Your questions to the assistant stay private.',
   note: 'Details (optional)',

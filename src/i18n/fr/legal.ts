@@ -28,6 +28,7 @@ export const privacy = {
       paragraphs: [
         'Votre adresse courriel, vos notes sur les vidéos et vos conversations avec l’assistant. Si vous signalez une réponse, votre coach la voit.',
         'Les personnes qui exploitent le service ont accès aux données conservées, y compris aux messages, qui ne sont pas chiffrés de bout en bout.',
+        'Un signalement visant un contenu du coach leur est aussi envoyé par courriel, si une adresse figure ci-dessous. Il comprend le contenu, les précisions, le club, ainsi que le nom et l’adresse courriel du coach et de la personne qui signale.',
       ],
     },
     coach: {
@@ -62,7 +63,7 @@ export const privacy = {
     services: {
       title: 'Autres services',
       paragraphs: [
-        'Un fournisseur de courriel livre vos codes de connexion. Votre boutique d’applications gère les paiements, et nous ne voyons jamais votre carte. Une vidéo ou un lien hébergé ailleurs est chargé depuis ce site.',
+        'Un fournisseur de courriel livre vos codes de connexion et les signalements visant un coach. Votre boutique d’applications gère les paiements, et nous ne voyons jamais votre carte. Une vidéo ou un lien hébergé ailleurs est chargé depuis ce site.',
         'En cas de plantage, l’application peut envoyer un rapport technique sur votre téléphone et la panne. Il ne contient ni votre nom ni ce que vous avez écrit.',
       ],
     },
@@ -70,7 +71,7 @@ export const privacy = {
       title: 'Vos choix',
       paragraphs: [
         'Dans les réglages, vous pouvez exporter vos données, quitter votre club ou supprimer votre compte. En quittant un club, vous gardez vos séances et vos XP.',
-        'Nous conservons vos données jusqu’à ce que vous les supprimiez. Supprimer votre compte efface vos données, celles de vos enfants et vos fichiers. Les copies de sauvegarde disparaissent quand elles sont remplacées.',
+        'Nous conservons vos données jusqu’à ce que vous les supprimiez. Supprimer votre compte efface vos données, celles de vos enfants et vos fichiers. Les copies de sauvegarde disparaissent quand elles sont remplacées. Un signalement déjà envoyé par courriel n’est pas effacé.',
       ],
     },
   },

@@ -75,6 +75,9 @@ export const report = {
     post: 'Signaler la publication',
     reply: 'Signaler la réponse',
   },
+  coachOnly: 'Si le coach en est l’auteur, personne d’autre ne reçoit votre signalement.',
+  escalation:
+    'Si le coach en est l’auteur, les personnes qui exploitent le service le reçoivent aussi, avec votre nom et votre adresse courriel.',
   generatedPrivacy:
     'Votre coach reçoit une copie de ce texte avec votre nom. Vos questions à l’assistant restent privées.',
   note: 'Précisions (facultatif)',

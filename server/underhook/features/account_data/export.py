@@ -25,6 +25,7 @@ EXCLUSION_REASON_BY_TABLE = {
     "partner_codes": "Credentials",
     "rate_limit_events": "Hashed counters",
     "jobs": "Work queue",
+    "escalations": "The operator's copies of reports, which identify both parties",
     "changed_days": "Work queue",
     "training_log_tombstones": "Ids of deleted logs",
     "leaderboard_unlocks": "Derived from the XP of the gym's members",

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -57,3 +58,25 @@ class Report(Base):
     reporter: Mapped[User] = relationship(foreign_keys=reporter_id, lazy="raise")
     author: Mapped[User | None] = relationship(foreign_keys=author_id, lazy="raise")
     media: Mapped[Media | None] = relationship(lazy="raise")
+
+    @property
+    def is_about_coach(self) -> bool:
+        return self.author_id == self.coach_id
+
+
+class Escalation(Base):
+    """The operator's copy of a report about a coach. It outlasts the report, whose `id` it has."""
+
+    __tablename__ = "escalations"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    reporter_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    coach_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # Keeps the clip that `mail_body` links to from garbage collection.
+    media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="RESTRICT"), index=True
+    )
+    mail_body: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -19,8 +19,10 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 
 
 @router.post("", status_code=204)
-async def create_report(session: Transaction, member: CurrentMember, body: ReportRequest) -> None:
-    await service.create_report(session, member, body)
+async def create_report(
+    context: Context, session: Transaction, member: CurrentMember, body: ReportRequest
+) -> None:
+    await service.create_report(session, context.settings, member, body)
 
 
 @router.get("")

@@ -19,6 +19,7 @@ from underhook.features.accounts.rate_limits import (
 )
 from underhook.features.media.service import build_media_response
 from underhook.features.moderation.access import find_assigned_report
+from underhook.features.moderation.escalations import escalate_report
 from underhook.features.moderation.models import Report, ReportKind
 from underhook.features.moderation.schemas import ReportRequest, ReportResolution, ReportResponse
 from underhook.features.moderation.subjects import copy_subject, remove_subject
@@ -30,35 +31,39 @@ REPORTS_PER_USER = RateLimit("reports_per_user", 20, timedelta(hours=1))
 logger = structlog.get_logger()
 
 
-async def create_report(session: AsyncSession, member: Member, request: ReportRequest) -> None:
+async def create_report(
+    session: AsyncSession, settings: Settings, member: Member, request: ReportRequest
+) -> None:
     """Add a report to a coach's queue. Repeating one that is still open changes nothing."""
     snapshot = await copy_subject(session, member, request.kind, request.subject_id)
     if snapshot.author_id == member.id:
         raise ForbiddenError(f"User {member.id} is the author of {request.subject_id}")
     await enforce_rate_limit(session, REPORTS_PER_USER, str(member.id))
-    report_id = await session.scalar(
+    report = await session.scalar(
         insert(Report)
         .values(reporter_id=member.id, **request.model_dump(), **asdict(snapshot))
         .on_conflict_do_nothing()
-        .returning(Report.id)
+        .returning(Report)
     )
-    if report_id is None:
+    if report is None:
         return
     record_rate_limit_event(session, REPORTS_PER_USER, str(member.id))
     if snapshot.coach_id != member.id:
         notify_users(session, [snapshot.coach_id], ReportReceivedContent())
+    if report.is_about_coach and settings.operator_email:
+        await escalate_report(session, settings, report)
     logger.info(
         "content_reported",
-        report_id=str(report_id),
+        report_id=str(report.id),
         kind=request.kind.value,
         reason=request.reason.value,
-        is_about_coach=snapshot.author_id == snapshot.coach_id,
+        is_about_coach=report.is_about_coach,
     )
 
 
 def build_report_response(settings: Settings, report: Report) -> ReportResponse:
     response = ReportResponse.model_validate(report)
-    if report.author_id == report.coach_id:
+    if report.is_about_coach:
         response.reporter = None
     if report.media:
         response.media = build_media_response(settings, report.media)
