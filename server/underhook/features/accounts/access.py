@@ -2,12 +2,12 @@ from collections.abc import Collection
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from underhook.core.context import Context
+from underhook.core.context import get_context
 from underhook.core.errors import ApiError, ErrorCode, ForbiddenError, NotFoundError
 from underhook.features.accounts.authentication import Caller, Member, authenticate_token
 from underhook.features.accounts.models import User
@@ -15,8 +15,8 @@ from underhook.features.accounts.models import User
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
-async def require_caller(context: Context, credentials: BearerCredentials) -> Caller:
-    return await authenticate_token(context, credentials.credentials)
+async def require_caller(request: Request, credentials: BearerCredentials) -> Caller:
+    return await authenticate_token(await get_context(request), credentials.credentials)
 
 
 CurrentCaller = Annotated[Caller, Depends(require_caller)]

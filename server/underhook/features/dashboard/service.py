@@ -88,11 +88,12 @@ async def get_student_detail(
 ) -> StudentDetailResponse:
     user = await load_gym_user(session, coach, user_id)
     [student] = await roster.build_students(session, coach, [user])
+    today = get_local_date(coach.time_zone)
     return StudentDetailResponse(
         student=student,
         joined_gym_at=user.joined_gym_at,
         weekly_goal=user.weekly_goal,
-        progress=await get_progress(session, user.id, get_local_date(coach.time_zone)),
+        progress=await get_progress(await session.connection(), user.id, today),
         skills=await list_skills(session, user.id),
         focus_history=await list_focus_history(session, user.id),
     )

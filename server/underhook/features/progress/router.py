@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from underhook.core.context import Transaction
+from underhook.core.context import Context, Transaction
 from underhook.core.schemas import LocalDateQuery
 from underhook.features.accounts.access import CurrentCaller
 from underhook.features.progress import service
@@ -11,9 +11,11 @@ router = APIRouter(prefix="/progress", tags=["progress"])
 
 @router.get("")
 async def get_progress(
-    session: Transaction, caller: CurrentCaller, local_date: LocalDateQuery
+    context: Context, caller: CurrentCaller, local_date: LocalDateQuery
 ) -> ProgressResponse:
-    return await service.get_progress(session, caller.id, local_date)
+    # One statement is its own transaction.
+    async with context.database.connect_with_autocommit() as connection:
+        return await service.get_progress(connection, caller.id, local_date)
 
 
 @router.get("/statistics")

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import Date, DateTime, bindparam, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from underhook.core.clock import get_week_start
 from underhook.features.accounts.models import User
@@ -26,8 +26,8 @@ PROGRESS_STATEMENT = select(
 ).where(User.id == bindparam("user_id"))
 
 
-async def get_progress(session: AsyncSession, user_id: UUID, today: date) -> ProgressResponse:
-    xp, log_dates = (await session.execute(PROGRESS_STATEMENT, {"user_id": user_id})).one()
+async def get_progress(connection: AsyncConnection, user_id: UUID, today: date) -> ProgressResponse:
+    xp, log_dates = (await connection.execute(PROGRESS_STATEMENT, {"user_id": user_id})).one()
     return ProgressResponse(
         xp=xp,
         level=xp_rules.calculate_level(xp),
