@@ -21,6 +21,8 @@ class Database:
         self.engine = create_async_engine(
             build_driver_url(settings.database_url),
             pool_size=settings.database_pool_size,
+            # An overflow connection is closed on return, so a busy process would keep reconnecting.
+            max_overflow=0,
             hide_parameters=True,
         )
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
