@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from tests.support.assistant import set_consent
-from tests.support.classroom import create_item, create_video
+from tests.support.classroom import create_item, create_video, post_purchase
 from tests.support.coaching import post_focus
 from tests.support.games import create_game
 from tests.support.training import save_log
@@ -62,6 +62,34 @@ async def test_subscribers_only_video_is_not_recommended_to_others(coach, studen
     log = await save_log(student, struggledWith=["mount"])
 
     assert await list_recommendations(student, log) == [("struggle", "mount", [])]
+
+
+async def test_free_preview_of_an_unrelated_coach_is_not_recommended(api, student):
+    await create_item(await api.create_coach(), system="mount", isFreePreview=True)
+
+    log = await save_log(student, struggledWith=["mount"])
+
+    assert await list_recommendations(student, log) == [("struggle", "mount", [])]
+
+
+async def test_video_of_a_subscribed_coach_is_recommended(api, student):
+    other_coach = await api.create_coach()
+    video = await create_item(other_coach, system="mount")
+    await post_purchase(student, other_coach)
+
+    log = await save_log(student, struggledWith=["mount"])
+
+    assert await list_recommendations(student, log) == [("struggle", "mount", [video["id"]])]
+
+
+async def test_focus_lists_the_eight_newest_materials_of_each_type(coach, student):
+    video = await create_video(coach, system="mount")
+    games = [await create_game(coach, system="mount") for _ in range(9)]
+
+    materials = await student.get_items("/materials", area="mount")
+
+    expected = [video, *reversed(games[1:])]
+    assert [material["id"] for material in materials] == [item["id"] for item in expected]
 
 
 async def test_log_sent_twice_has_one_feedback_item(student):

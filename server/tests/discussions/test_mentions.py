@@ -45,6 +45,15 @@ async def test_autocomplete_lists_the_classrooms_coach_and_the_authors_own_gym(a
     assert await list_candidate_names(student, other_coach) == ["Diego Silva", "Camille Roy"]
 
 
+async def test_autocomplete_keeps_a_coach_whose_name_sorts_past_the_limit(api, author, coach):
+    for index in range(9):
+        await api.create_member(coach, f"Ana {index}")
+
+    names = await list_candidate_names(author, coach)
+
+    assert names == ["Camille Roy", *(f"Ana {index}" for index in range(7))]
+
+
 async def test_autocomplete_omits_a_blocked_member(author, reader, coach):
     await author.put(f"/blocked-members/{reader.id}")
 

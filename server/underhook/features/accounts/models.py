@@ -33,6 +33,8 @@ class User(Base):
         CheckConstraint("stripes BETWEEN 0 AND 4", name="stripes_range"),
         CheckConstraint("xp >= 0", name="xp_not_negative"),
         Index(None, "gym_id", "search_text", "id"),
+        # Orders a coach's subscribers, who can be in any gym.
+        Index(None, "search_text", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.text import normalize_search_text
@@ -30,9 +30,16 @@ async def list_candidates(
         (" " + User.search_text).contains(f" {word}", autoescape=True)
         for word in normalize_search_text(search).split()
     ]
+    matching_ids = select(User.id).where(build_candidate_filter(member, coach_id), *prefix_filters)
+    # Selected apart from the coach, the gym's members are read in index order up to the limit.
+    member_ids = (
+        matching_ids.where(User.gym_id == member.gym_id)
+        .order_by(User.search_text, User.id)
+        .limit(MAX_CANDIDATE_COUNT)
+    )
     statement = (
         select(User)
-        .where(build_candidate_filter(member, coach_id), *prefix_filters)
+        .where(User.id.in_(union_all(matching_ids.where(User.id == coach_id), member_ids)))
         .order_by(User.id != coach_id, User.search_text, User.id)
         .limit(MAX_CANDIDATE_COUNT)
     )

@@ -26,6 +26,13 @@ class Post(Base):
         ),
         Index(None, "category_id", "is_pinned", "created_at", "id"),
         Index(None, "parent_post_id", "created_at", "id"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_local_date
@@ -35,17 +35,24 @@ from underhook.features.schedule.timetable import CLASS_ORDER, build_upcoming_fi
 RECENT_ATTENDANCE_PERIOD = timedelta(days=30)
 
 
+def build_class_id_array(gym_id: UUID, condition: ColumnElement[bool]) -> ColumnElement[list[UUID]]:
+    """Unlike a join, an array makes PostgreSQL skip the attendee's other years of classes."""
+    class_ids = select(ClassSession.id).where(ClassSession.gym_id == gym_id, condition)
+    return func.array(class_ids.correlate(None).scalar_subquery())
+
+
 async def count_recent_attendance(
     session: AsyncSession, member: Member, children: list[Child]
 ) -> dict[UUID, int]:
+    today = get_local_date(member.time_zone)
+    start_date = today - RECENT_ATTENDANCE_PERIOD
+    is_recent = (ClassSession.date > start_date) & (ClassSession.date <= today)
     rows = await session.execute(
         select(Attendance.child_id, func.count())
-        .join(Attendance.class_session)
         .where(
             Attendance.child_id.in_([child.id for child in children]),
             Attendance.status == AttendanceStatus.PRESENT,
-            ClassSession.gym_id == member.gym_id,
-            ClassSession.date > get_local_date(member.time_zone) - RECENT_ATTENDANCE_PERIOD,
+            Attendance.class_id == any_(build_class_id_array(member.gym_id, is_recent)),
         )
         .group_by(Attendance.child_id)
     )
@@ -55,14 +62,14 @@ async def count_recent_attendance(
 async def fetch_next_classes(
     session: AsyncSession, parent: Member
 ) -> dict[UUID, NextClassResponse]:
+    is_upcoming = build_upcoming_filter(parent.time_zone)
     rows = await session.execute(
         select(Reservation.child_id, Reservation.status, ClassSession)
         .join(ClassSession, ClassSession.id == Reservation.class_id)
         .where(
             Reservation.user_id == parent.id,
             Reservation.status != ReservationStatus.CANCELLED,
-            ClassSession.gym_id == parent.gym_id,
-            build_upcoming_filter(parent.time_zone),
+            Reservation.class_id == any_(build_class_id_array(parent.gym_id, is_upcoming)),
         )
         .order_by(*CLASS_ORDER)
     )

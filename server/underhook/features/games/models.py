@@ -23,6 +23,7 @@ class Game(Base):
     __table_args__ = (
         CheckConstraint("cardinality(win_conditions) BETWEEN 1 AND 5", name="win_condition_count"),
         Index(None, "owner_coach_id", "is_archived", "sort_title", "id"),
+        Index(None, "owner_coach_id", "system", "created_at"),
         # With fastupdate, every search would also scan the entries added since the last vacuum.
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
     )

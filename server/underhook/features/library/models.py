@@ -30,6 +30,7 @@ class Video(Base):
         CheckConstraint("(media_id IS NULL) != (link_url IS NULL)", name="one_source"),
         Index(None, "coach_id", "created_at", "id"),
         Index(None, "coach_id", "classroom_added_at"),
+        Index(None, "coach_id", "system", "created_at"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -5,18 +5,21 @@ import re
 from collections.abc import Collection
 from dataclasses import dataclass
 from functools import reduce
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
+    FromClause,
     Integer,
     Select,
-    Subquery,
     Text,
     cast,
     func,
     literal,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -32,6 +35,7 @@ from underhook.features.library.access import (
 from underhook.features.library.models import Video
 from underhook.features.paths.models import Path, PathStep
 from underhook.features.paths.service import select_next_step_ids
+from underhook.features.subscriptions.access import select_subscribed_coach_ids
 
 KEYWORD_PATTERN = re.compile(r"\w{3,}")
 MAX_KEYWORD_COUNT = 12
@@ -52,7 +56,10 @@ def build_recommendable_game_filter(user_id: UUID) -> ColumnElement[bool]:
     return (Game.owner_coach_id == select_gym_coach_id(user_id)) & ~Game.is_archived
 
 
-def select_openable_materials(user_id: UUID) -> Subquery:
+def list_material_statements(user_id: UUID) -> list[Select[*tuple[Any, ...]]]:
+    """Return one statement per type of material. All have the same columns."""
+    # A free preview opens for anyone, but is recommended only to its coach's own students.
+    coach_ids = select_subscribed_coach_ids(user_id).union(select(select_gym_coach_id(user_id)))
     videos = select(
         Video.id,
         literal("video").label("type"),
@@ -61,7 +68,9 @@ def select_openable_materials(user_id: UUID) -> Subquery:
         Video.system,
         Video.search_text,
         Video.created_at,
-    ).where(build_openable_video_filter(user_id), build_playable_filter())
+    ).where(
+        Video.coach_id.in_(coach_ids), build_openable_video_filter(user_id), build_playable_filter()
+    )
     games = select(
         Game.id,
         literal("game"),
@@ -84,10 +93,10 @@ def select_openable_materials(user_id: UUID) -> Subquery:
         .join_from(PathStep, Path)
         .where(PathStep.id.in_(select_next_step_ids(user_id)))
     )
-    return union_all(videos, games, path_steps).subquery()
+    return [videos, games, path_steps]
 
 
-def select_material_columns(materials: Subquery) -> Select[UUID, str, str, str, System | None]:
+def select_material_columns(materials: FromClause) -> Select[UUID, str, str, str, System | None]:
     columns = materials.c
     return select(columns.id, columns.type, columns.title, columns.description, columns.system)
 
@@ -96,20 +105,21 @@ async def find_materials_by_system(
     session: AsyncSession, user_id: UUID, systems: Collection[System], limit: int
 ) -> list[Material]:
     """Return the newest `limit` materials of each type in each of `systems`, videos first."""
-    materials = select_openable_materials(user_id)
-    recency_rank = func.row_number().over(
-        partition_by=[materials.c.system, materials.c.type],
-        order_by=[materials.c.created_at.desc(), materials.c.id],
+    requested = (
+        func.unnest(cast(list(systems), ARRAY(Text))).table_valued("system").render_derived()
     )
-    ranked = (
-        select(materials, recency_rank.label("rank"))
-        .where(materials.c.system.in_(systems))
-        .subquery()
-    )
+    newest_of_each_type = [
+        statement.where(statement.selected_columns.system == requested.c.system)
+        .order_by(statement.selected_columns.created_at.desc(), statement.selected_columns.id)
+        .limit(limit)
+        .correlate(requested)
+        for statement in list_material_statements(user_id)
+    ]
+    materials = union_all(*newest_of_each_type).lateral()
     rows = await session.execute(
-        select_material_columns(ranked)
-        .where(ranked.c.rank <= limit)
-        .order_by(ranked.c.type.desc(), ranked.c.rank)
+        select_material_columns(materials)
+        .join_from(requested, materials, true())
+        .order_by(materials.c.type.desc(), materials.c.created_at.desc(), materials.c.id)
     )
     return [Material(*row) for row in rows]
 
@@ -120,7 +130,7 @@ async def find_materials_by_text(session: AsyncSession, user_id: UUID, text: str
     keywords = sorted(words, key=lambda word: (-len(word), word))[:MAX_KEYWORD_COUNT]
     if not keywords:
         return []
-    materials = select_openable_materials(user_id)
+    materials = union_all(*list_material_statements(user_id)).subquery()
     matches = [
         cast(materials.c.search_text.contains(word, autoescape=True), Integer) for word in keywords
     ]

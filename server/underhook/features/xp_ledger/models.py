@@ -20,7 +20,11 @@ class XpEntry(Base):
     """What one source paid one user. `User.xp` and `SkillLevel.points` are its running totals."""
 
     __tablename__ = "xp_entries"
-    __table_args__ = (Index(None, "user_id", "earned_on", postgresql_include=["xp"]),)
+    __table_args__ = (
+        # The leaderboard uses the second index for a gym that has most of the users.
+        Index(None, "user_id", "earned_on", postgresql_include=["xp"]),
+        Index(None, "earned_on", postgresql_include=["user_id", "xp"]),
+    )
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
