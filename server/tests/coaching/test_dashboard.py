@@ -64,6 +64,15 @@ async def test_student_without_logs_is_inactive_14_days_after_joining(
     assert (await coach.get_json("/dashboard"))["inactiveCount"] == expected
 
 
+async def test_joining_day_is_in_gym_time(api, coach, clock):
+    clock.move_to("2027-01-13T20:30:00-05:00")
+    await api.create_member(coach)
+
+    clock.move_to("2027-01-27T12:00:00-05:00")
+
+    assert (await coach.get_json("/dashboard"))["inactiveCount"] == 1
+
+
 async def test_parent_counts_as_a_student_only_after_logging(api, coach):
     await api.create_member(coach, role="parent")
     await save_log(await api.create_member(coach, role="parent"))

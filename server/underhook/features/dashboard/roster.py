@@ -1,10 +1,11 @@
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime, time
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Date, cast, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.clock import get_local_date
@@ -43,9 +44,11 @@ def build_student_filter(coach: Member) -> ColumnElement[bool]:
 
 def build_inactive_filter(coach: Member) -> ColumnElement[bool]:
     """A student who has never logged counts from the day when they joined."""
-    last_active_date = func.coalesce(User.last_training_date, cast(User.joined_gym_at, Date))
     cutoff_date = get_local_date(coach.time_zone) - rules.INACTIVITY_PERIOD
-    return build_student_filter(coach) & (last_active_date <= cutoff_date)
+    cutoff_time = datetime.combine(cutoff_date, time.max, ZoneInfo(coach.time_zone))
+    return build_student_filter(coach) & func.coalesce(
+        User.last_training_date <= cutoff_date, User.joined_gym_at <= cutoff_time
+    )
 
 
 def build_roster_filter(coach: Member, roster_filter: RosterFilter) -> ColumnElement[bool]:
