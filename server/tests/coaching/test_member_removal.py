@@ -1,5 +1,8 @@
+import asyncio
+
 from tests.support.api import parse_error, parse_json
 from tests.support.coaching import put_cohort
+from tests.support.schedule import list_notification_kinds
 from tests.support.training import get_progress, save_log
 
 
@@ -38,6 +41,12 @@ async def test_next_coach_cannot_read_logs_from_the_former_gym(api, coach, stude
     await student.post("/gyms/join", json=body)
 
     assert await next_coach.get_items(f"/students/{student.id}/training-logs") == []
+
+
+async def test_concurrent_removals_notify_once(coach, student):
+    await asyncio.gather(*(coach.delete(f"/members/{student.id}") for _ in range(5)))
+
+    assert await list_notification_kinds(student) == ["membership_ended"]
 
 
 async def test_coach_cannot_remove_themselves(coach):

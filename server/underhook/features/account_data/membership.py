@@ -64,6 +64,7 @@ async def leave_gym(session: AsyncSession, user_id: UUID, gym_id: UUID) -> None:
 async def remove_member(session: AsyncSession, coach: Member, user_id: UUID) -> None:
     if user_id == coach.id:
         raise ForbiddenError("A coach cannot be removed from their own gym")
+    await lock_user(session, user_id)
     user = await load_gym_user(session, coach, user_id)
     gym = await session.get_one(Gym, coach.gym_id)
     await end_membership(session, gym, user.id, DepartureReason.REMOVED)
