@@ -111,6 +111,14 @@ async def test_restoring_an_old_purchase_keeps_the_current_one(coach, student):
     assert await get_access(student, coach) == "active"
 
 
+async def test_restoring_a_shorter_purchase_keeps_the_later_expiry(coach, student):
+    await post_purchase(student, coach)
+
+    await post_purchase(student, coach, purchaseId="order-0", expiresAt="2027-01-20T00:00:00Z")
+
+    assert (await get_classroom(student, coach))["accessEndsAt"] == "2027-02-13T00:00:00Z"
+
+
 async def test_one_purchase_unlocks_one_account(api, coach, student):
     await post_purchase(student, coach)
 

@@ -35,6 +35,10 @@ END_OF_DAY = time(23, 59, 59)
 REQUESTS_PER_USER = RateLimit("access_requests_per_user", 20, timedelta(days=1))
 
 
+def get_precedence(subscription: Subscription) -> tuple[bool, datetime]:
+    return subscription.is_current, subscription.expires_at
+
+
 async def load_subscription_by_coach_id(
     session: AsyncSession, user_id: UUID
 ) -> dict[UUID, Subscription]:
@@ -43,7 +47,7 @@ async def load_subscription_by_coach_id(
         select(Subscription).where(Subscription.user_id == user_id)
     )
     # The dictionary keeps the last row of each coach.
-    ordered = sorted(subscriptions, key=lambda row: (row.is_current, row.expires_at))
+    ordered = sorted(subscriptions, key=get_precedence)
     return {subscription.coach_id: subscription for subscription in ordered}
 
 
@@ -63,7 +67,11 @@ async def record_purchase(
     )
     stored = await session.get(Subscription, key)
     # A restore also delivers the receipts of earlier purchases.
-    if stored and stored.purchase_id != incoming.purchase_id and not incoming.is_current:
+    if (
+        stored
+        and stored.purchase_id != incoming.purchase_id
+        and get_precedence(stored) >= get_precedence(incoming)
+    ):
         return stored
     try:
         subscription = await session.merge(incoming)
