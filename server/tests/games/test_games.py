@@ -61,6 +61,13 @@ async def test_search_matches_word_prefixes_in_any_field(coach, search):
     assert await list_library_titles(coach, search=search) == ["Étranglement"]
 
 
+@pytest.mark.parametrize("search", ["étranglement", "l'étran"])
+async def test_search_matches_a_word_after_an_elision(coach, search):
+    await create_game(coach, "Défendre l’étranglement")
+
+    assert await list_library_titles(coach, search=search) == ["Défendre l’étranglement"]
+
+
 @pytest.mark.parametrize("search", ["%", "_", "\\", "knee | tag", "!tag", "knee:*", "("])
 async def test_search_treats_operators_as_text(coach, search):
     await create_game(coach)
