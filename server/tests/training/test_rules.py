@@ -48,25 +48,8 @@ def test_streak_days(case):
     assert rules.calculate_streak_days(parse_dates(case), today) == case["expected"]
 
 
-@pytest.mark.parametrize("case", CASES["bestStreakDays"], ids=lambda case: case["name"])
-def test_best_streak_days(case):
-    assert rules.calculate_best_streak_days(parse_dates(case)) == case["expected"]
-
-
-@pytest.mark.parametrize("case", CASES["streakWeeks"], ids=lambda case: case["name"])
-def test_streak_weeks(case):
-    today = date.fromisoformat(case["today"])
-
-    assert rules.calculate_streak_weeks(parse_dates(case), today) == case["expected"]
-
-
 @given(log_date_lists)
 def test_streak_equals_the_replay_in_date_order(log_dates):
     expected = replay_logs_in_order(log_dates)[-1]
 
     assert rules.calculate_streak_days(log_dates, max(log_dates)) == expected
-
-
-@given(log_date_lists)
-def test_best_streak_is_the_maximum_of_the_replay(log_dates):
-    assert rules.calculate_best_streak_days(log_dates) == max(replay_logs_in_order(log_dates))

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -12,4 +12,4 @@ def get_local_date(time_zone: str) -> date:
 
 def get_week_start(day: date) -> date:
     """Return the Monday of the week that contains `day`."""
-    return date.fromordinal(day.toordinal() - day.weekday())
+    return day - timedelta(days=day.weekday())

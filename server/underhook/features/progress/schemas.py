@@ -10,8 +10,6 @@ class ProgressResponse(ApiModel):
     xp: int
     level: int
     streak_days: int
-    best_streak_days: int
-    streak_weeks: int
     log_dates: list[date] = Field(
         description="One date per log, in no order. The app replays them with its pending logs."
     )

@@ -32,8 +32,6 @@ async def get_progress(connection: AsyncConnection, user_id: UUID, today: date) 
         xp=xp,
         level=xp_rules.calculate_level(xp),
         streak_days=training_rules.calculate_streak_days(log_dates, today),
-        best_streak_days=training_rules.calculate_best_streak_days(log_dates),
-        streak_weeks=training_rules.calculate_streak_weeks(log_dates, today),
         log_dates=log_dates,
     )
 
