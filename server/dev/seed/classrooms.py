@@ -18,8 +18,8 @@ from underhook.features.classroom.schemas import ClassroomRequest, ItemPlacement
 from underhook.features.classroom.service import update_classroom
 from underhook.features.library.models import Video, VideoAudience, VideoNote, WatchProgress
 from underhook.features.media.models import MediaPurpose
+from underhook.features.subscriptions.access_requests import request_access
 from underhook.features.subscriptions.models import Subscription, SubscriptionSource
-from underhook.features.subscriptions.service import request_access
 
 COVER_SIZE = (1280, 720)
 SUBSCRIBER_COUNT = 18

@@ -18,7 +18,7 @@ from underhook.features.classroom.schemas import (
 )
 from underhook.features.library.models import VideoKind
 from underhook.features.library.schemas import VideoSummary
-from underhook.features.subscriptions.service import request_access
+from underhook.features.subscriptions.access_requests import request_access
 
 router = APIRouter(tags=["classroom"])
 

@@ -32,8 +32,12 @@ from underhook.features.library.models import Video, VideoKind
 from underhook.features.media.models import Media, MediaPurpose, MediaStatus
 from underhook.features.media.service import attach_media
 from underhook.features.media.signing import sign_image_url
-from underhook.features.subscriptions import service as subscriptions
+from underhook.features.subscriptions.access_requests import (
+    count_access_requests,
+    has_requested_access,
+)
 from underhook.features.subscriptions.models import Subscription
+from underhook.features.subscriptions.service import load_subscription_by_coach_id
 
 
 def get_access(
@@ -68,7 +72,7 @@ async def list_classrooms(
     session: AsyncSession, settings: Settings, member: Member
 ) -> CoachPickerResponse:
     """List the classroom of the member's gym, then those with a current or ended subscription."""
-    subscription_by_coach_id = await subscriptions.load_subscription_by_coach_id(session, member.id)
+    subscription_by_coach_id = await load_subscription_by_coach_id(session, member.id)
     coach_ids = {member.coach_id, *subscription_by_coach_id}
     await create_missing_classrooms(session, coach_ids)
     new_item_count = select(func.count(Video.id)).where(
@@ -116,7 +120,7 @@ async def search_directory(
     classrooms, next_cursor = await fetch_page(
         session, statement, page, [Classroom.search_text, Classroom.coach_id]
     )
-    subscription_by_coach_id = await subscriptions.load_subscription_by_coach_id(session, user_id)
+    subscription_by_coach_id = await load_subscription_by_coach_id(session, user_id)
     items = [
         build_summary(settings, classroom, user_id, subscription_by_coach_id)
         for classroom in classrooms
@@ -147,9 +151,9 @@ async def get_classroom(
     session: AsyncSession, settings: Settings, member: Member, coach_id: UUID
 ) -> ClassroomResponse:
     classroom = await load_visible_classroom(session, member, coach_id)
-    subscription_by_coach_id = await subscriptions.load_subscription_by_coach_id(session, member.id)
+    subscription_by_coach_id = await load_subscription_by_coach_id(session, member.id)
     is_owner = coach_id == member.id
-    request_count = await subscriptions.count_access_requests(session, coach_id) if is_owner else 0
+    request_count = await count_access_requests(session, coach_id) if is_owner else 0
     return ClassroomResponse(
         **dict(build_summary(settings, classroom, member.id, subscription_by_coach_id)),
         is_listed=classroom.is_listed,
@@ -157,7 +161,7 @@ async def get_classroom(
         categories=await list_labels(session, coach_id, LabelKind.CATEGORIES),
         totals=await calculate_totals(session, coach_id),
         continue_watching=await find_last_unfinished_item(session, settings, member.id, coach_id),
-        has_requested_access=await subscriptions.has_requested_access(session, member.id, coach_id),
+        has_requested_access=await has_requested_access(session, member.id, coach_id),
         access_request_count=request_count,
     )
 

@@ -7,7 +7,7 @@ from underhook.core.errors import ApiError, ErrorCode
 from underhook.core.pagination import Page, PageQuery
 from underhook.core.schemas import SearchQuery
 from underhook.features.accounts.access import CurrentCaller, CurrentCoach
-from underhook.features.subscriptions import service
+from underhook.features.subscriptions import access_requests, service
 from underhook.features.subscriptions.schemas import (
     AccessRequestResponse,
     GrantAccessRequest,
@@ -52,10 +52,10 @@ async def revoke_access(session: Transaction, coach: CurrentCoach, id: UUID) -> 
 async def list_access_requests(
     session: Transaction, coach: CurrentCoach, page: PageQuery
 ) -> Page[AccessRequestResponse]:
-    return await service.list_access_requests(session, coach.id, page)
+    return await access_requests.list_access_requests(session, coach.id, page)
 
 
 @router.delete("/access-requests/{id}", status_code=204)
 async def decline_access_request(session: Transaction, coach: CurrentCoach, id: UUID) -> None:
     """`id` is the user who asked."""
-    await service.delete_access_requests(session, coach.id, {id})
+    await access_requests.delete_access_requests(session, coach.id, {id})

@@ -1,12 +1,12 @@
-from datetime import datetime, time, timedelta
+from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Text, cast, delete, func, select, update
+from sqlalchemy import Text, cast, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import contains_eager
 
 from underhook.core.clock import get_utc_now
 from underhook.core.errors import ApiError, ErrorCode, NotFoundError
@@ -15,24 +15,18 @@ from underhook.core.services import VerifiedPurchase
 from underhook.core.text import build_search_filter
 from underhook.features.accounts.authentication import Member
 from underhook.features.accounts.models import Gym, User
-from underhook.features.accounts.rate_limits import (
-    RateLimit,
-    enforce_rate_limit,
-    record_rate_limit_event,
-)
 from underhook.features.accounts.service import lock_user
-from underhook.features.notifications.contents import AccessGrantedContent, AccessRequestedContent
+from underhook.features.notifications.contents import AccessGrantedContent
 from underhook.features.notifications.service import notify_users
 from underhook.features.subscriptions.access import load_grantee_ids, select_current_subscriber_ids
-from underhook.features.subscriptions.models import AccessRequest, Subscription, SubscriptionSource
+from underhook.features.subscriptions.access_requests import delete_access_requests
+from underhook.features.subscriptions.models import Subscription, SubscriptionSource
 from underhook.features.subscriptions.schemas import (
-    AccessRequestResponse,
     GrantAccessRequest,
     SubscriberResponse,
 )
 
 END_OF_DAY = time(23, 59, 59)
-REQUESTS_PER_USER = RateLimit("access_requests_per_user", 20, timedelta(days=1))
 
 
 def get_precedence(subscription: Subscription) -> tuple[bool, datetime]:
@@ -138,47 +132,3 @@ async def list_subscribers(
     )
     items = [SubscriberResponse.model_validate(subscription) for subscription in subscriptions]
     return Page(items=items, next_cursor=next_cursor)
-
-
-async def request_access(session: AsyncSession, user_id: UUID, coach_id: UUID) -> None:
-    """Record the request and notify the coach, unless one is already waiting."""
-    await enforce_rate_limit(session, REQUESTS_PER_USER, str(user_id))
-    if user_id == coach_id or await has_requested_access(session, user_id, coach_id):
-        return
-    record_rate_limit_event(session, REQUESTS_PER_USER, str(user_id))
-    session.add(AccessRequest(user_id=user_id, coach_id=coach_id))
-    notify_users(session, [coach_id], AccessRequestedContent(), actor_id=user_id)
-
-
-async def has_requested_access(session: AsyncSession, user_id: UUID, coach_id: UUID) -> bool:
-    return await session.get(AccessRequest, (user_id, coach_id)) is not None
-
-
-async def count_access_requests(session: AsyncSession, coach_id: UUID) -> int:
-    result = await session.execute(select(func.count()).where(AccessRequest.coach_id == coach_id))
-    return result.scalar_one()
-
-
-async def list_access_requests(
-    session: AsyncSession, coach_id: UUID, page: PageRequest
-) -> Page[AccessRequestResponse]:
-    statement = (
-        select(AccessRequest)
-        .where(AccessRequest.coach_id == coach_id)
-        .options(joinedload(AccessRequest.user))
-    )
-    requests, next_cursor = await fetch_page(
-        session, statement, page, [AccessRequest.created_at, AccessRequest.user_id]
-    )
-    items = [AccessRequestResponse.model_validate(request) for request in requests]
-    return Page(items=items, next_cursor=next_cursor)
-
-
-async def delete_access_requests(
-    session: AsyncSession, coach_id: UUID, user_ids: set[UUID]
-) -> None:
-    await session.execute(
-        delete(AccessRequest).where(
-            AccessRequest.coach_id == coach_id, AccessRequest.user_id.in_(user_ids)
-        )
-    )
