@@ -41,3 +41,9 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: s
 def record_rate_limit_event(session: AsyncSession, limit: RateLimit, subject: str) -> None:
     expires_at = get_utc_now() + limit.window
     session.add(RateLimitEvent(key_hash=hash_key(limit, subject), expires_at=expires_at))
+
+
+async def consume_rate_limit(session: AsyncSession, limit: RateLimit, subject: str) -> None:
+    """Count one event, or raise 429 if `subject` has reached `limit`."""
+    await enforce_rate_limit(session, limit, subject)
+    record_rate_limit_event(session, limit, subject)

@@ -9,11 +9,7 @@ from underhook.core.errors import ApiError, ErrorCode, ForbiddenError, NotFoundE
 from underhook.core.pagination import Page, PageRequest, fetch_page
 from underhook.features.accounts.authentication import Member
 from underhook.features.accounts.models import User
-from underhook.features.accounts.rate_limits import (
-    RateLimit,
-    enforce_rate_limit,
-    record_rate_limit_event,
-)
+from underhook.features.accounts.rate_limits import RateLimit, consume_rate_limit
 from underhook.features.blocks.access import build_not_blocked_filter
 from underhook.features.chat import access
 from underhook.features.chat.conversations import advance_read_position
@@ -58,8 +54,7 @@ async def send_message(
     if request.reply_to_id:
         await access.load_message(session, member, conversation, request.reply_to_id)
     await require_available_recipient(session, member, conversation)
-    await enforce_rate_limit(session, MESSAGES_PER_USER, str(member.id))
-    record_rate_limit_event(session, MESSAGES_PER_USER, str(member.id))
+    await consume_rate_limit(session, MESSAGES_PER_USER, str(member.id))
     conversation.last_sequence += 1
     conversation.last_activity_at = get_utc_now()
     message = Message(

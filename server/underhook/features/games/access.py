@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, false, select
+from sqlalchemy import ColumnElement, ScalarSelect, exists, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.errors import NotFoundError
@@ -9,7 +9,7 @@ from underhook.features.accounts.authentication import Caller, Member
 from underhook.features.games.models import Game, GameUsage, PartnerLink
 
 
-def build_library_filter(coach_id: UUID) -> ColumnElement[bool]:
+def build_library_filter(coach_id: UUID | ScalarSelect[UUID]) -> ColumnElement[bool]:
     """Match the games that the Library of `coach_id` lists."""
     return (Game.owner_coach_id == coach_id) & ~Game.is_archived
 

@@ -26,6 +26,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.enums import System
 from underhook.core.text import normalize_search_text
+from underhook.features.games.access import build_library_filter
 from underhook.features.games.models import Game
 from underhook.features.library.access import (
     build_openable_video_filter,
@@ -53,7 +54,7 @@ class Material:
 
 
 def build_recommendable_game_filter(user_id: UUID) -> ColumnElement[bool]:
-    return (Game.owner_coach_id == select_gym_coach_id(user_id)) & ~Game.is_archived
+    return build_library_filter(select_gym_coach_id(user_id))
 
 
 def list_material_statements(user_id: UUID) -> list[Select[*tuple[Any, ...]]]:
@@ -105,20 +106,20 @@ async def find_materials_by_system(
     session: AsyncSession, user_id: UUID, systems: Collection[System], limit: int
 ) -> list[Material]:
     """Return the newest `limit` materials of each type in each of `systems`, videos first."""
-    requested = (
+    system_rows = (
         func.unnest(cast(list(systems), ARRAY(Text))).table_valued("system").render_derived()
     )
     newest_of_each_type = [
-        statement.where(statement.selected_columns.system == requested.c.system)
+        statement.where(statement.selected_columns.system == system_rows.c.system)
         .order_by(statement.selected_columns.created_at.desc(), statement.selected_columns.id)
         .limit(limit)
-        .correlate(requested)
+        .correlate(system_rows)
         for statement in list_material_statements(user_id)
     ]
     materials = union_all(*newest_of_each_type).lateral()
     rows = await session.execute(
         select_material_columns(materials)
-        .join_from(requested, materials, true())
+        .join_from(system_rows, materials, true())
         .order_by(materials.c.type.desc(), materials.c.created_at.desc(), materials.c.id)
     )
     return [Material(*row) for row in rows]

@@ -6,11 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from underhook.core.errors import ApiError, ErrorCode
 from underhook.core.settings import Settings
 from underhook.features.accounts.authentication import Member
-from underhook.features.accounts.rate_limits import (
-    RateLimit,
-    enforce_rate_limit,
-    record_rate_limit_event,
-)
+from underhook.features.accounts.rate_limits import RateLimit, consume_rate_limit
 from underhook.features.media.models import Media, MediaPurpose
 from underhook.features.media.schemas import StartUploadRequest
 
@@ -48,5 +44,4 @@ async def enforce_upload_limits(
         raise ApiError(413, ErrorCode.MEDIA_QUOTA_EXCEEDED, message)
 
     if not member.is_coach:
-        await enforce_rate_limit(session, UPLOADS_PER_MEMBER, str(member.id))
-        record_rate_limit_event(session, UPLOADS_PER_MEMBER, str(member.id))
+        await consume_rate_limit(session, UPLOADS_PER_MEMBER, str(member.id))

@@ -6,11 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from underhook.core.errors import ApiError, ErrorCode
-from underhook.features.accounts.rate_limits import (
-    RateLimit,
-    enforce_rate_limit,
-    record_rate_limit_event,
-)
+from underhook.features.accounts.rate_limits import RateLimit, consume_rate_limit
 from underhook.features.model_access.models import ModelConsent
 
 CALLS_PER_USER = RateLimit("model_calls_per_user", 60, timedelta(hours=1))
@@ -35,5 +31,4 @@ async def require_model_consent(session: AsyncSession, user_id: UUID) -> None:
 async def authorize_model_call(session: AsyncSession, user_id: UUID) -> None:
     """Require the user's consent, and count the call against their rate limit."""
     await require_model_consent(session, user_id)
-    await enforce_rate_limit(session, CALLS_PER_USER, str(user_id))
-    record_rate_limit_event(session, CALLS_PER_USER, str(user_id))
+    await consume_rate_limit(session, CALLS_PER_USER, str(user_id))

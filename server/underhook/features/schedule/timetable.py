@@ -130,11 +130,11 @@ async def fetch_classes(
 async def fetch_own_reservations(
     session: AsyncSession, user_id: UUID, class_ids: list[UUID]
 ) -> defaultdict[UUID, list[ReservationResponse]]:
-    waiting = aliased(Reservation)
+    waitlist_entry = aliased(Reservation)
     position_column = select(func.count()).where(
-        waiting.class_id == Reservation.class_id,
-        waiting.status == ReservationStatus.WAITLISTED,
-        waiting.sequence_number <= Reservation.sequence_number,
+        waitlist_entry.class_id == Reservation.class_id,
+        waitlist_entry.status == ReservationStatus.WAITLISTED,
+        waitlist_entry.sequence_number <= Reservation.sequence_number,
     )
     result = await session.execute(
         select(Reservation, Child.name, position_column.scalar_subquery())
