@@ -23,6 +23,7 @@ export const screens: CatalogScreen[] = [
   ]),
   defineSeededScreen('Conversation', openGroup),
   defineSeededScreen('Conversation-actions', [...openGroup, openActions]),
+  defineSeededScreen('Conversation-reactions', [...openGroup, tapName(/^\d+ r[eé]actions?$/)]),
   defineSeededScreen('Conversation-notSent', [
     ...openGroup,
     openActions,

@@ -132,6 +132,16 @@ test('the first booking asks for permission, then schedules', async () => {
   expect(scheduledTimes).toEqual(['19:00']);
 });
 
+test('Settings offers exact alarms only on Android', async () => {
+  const getVersion = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  await launchApp();
+
+  await pressControl('Settings');
+  getVersion.mockRestore();
+
+  expect(screen.queryByText('Get reminders on time') !== null).toBe(Platform.OS === 'android');
+});
+
 function tapLastReminder() {
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
