@@ -13,7 +13,7 @@ export interface DateSelectionProps {
   onSelectDate: (date: IsoDate) => void;
 }
 
-interface WeekPagerProps extends DateSelectionProps {
+export interface WeekPagerProps extends DateSelectionProps {
   /** Paging keeps the weekday, instead of selecting today or the Monday of the new week. */
   keepsWeekday?: boolean;
 }

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse } from '@/api/generated';
 import { ClassAgenda } from '@/components/classes/ClassAgenda';
+import { DaySelector } from '@/components/classes/DaySelector';
 import { EmptyTimetable } from '@/components/classes/EmptyTimetable';
-import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { NextWeekPrompt } from '@/components/classes/NextWeekPrompt';
-import { WeekPager } from '@/components/classes/WeekPager';
-import { WeekStrip } from '@/components/classes/WeekStrip';
 import { QueryView, SegmentedControl } from '@/components/ui';
 import { useSelectedDate } from '@/hooks/useSelectedDate';
 import { findReservation } from '@/lib/classes';
@@ -59,13 +57,7 @@ export function ChildTimetable({ childId }: { childId: string }): ReactNode {
           onChange={setFilter}
         />
       )}
-      <WeekPager selectedDate={selectedDate} onSelectDate={selectDate} />
-      <WeekStrip
-        selectedDate={selectedDate}
-        onSelectDate={selectDate}
-        classDates={weekClasses.map((item) => item.date)}
-      />
-      <GymTimeNotice />
+      <DaySelector classes={weekClasses} selectedDate={selectedDate} onSelectDate={selectDate} />
       <QueryView query={weekQuery}>
         {() => renderAgenda(weekClasses.filter((item) => item.date >= selectedDate))}
       </QueryView>

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassAgenda } from '@/components/classes/ClassAgenda';
-import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
-import { WeekPager } from '@/components/classes/WeekPager';
-import { WeekStrip } from '@/components/classes/WeekStrip';
+import { DaySelector } from '@/components/classes/DaySelector';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { EmptyState, QueryView, ScrollContent } from '@/components/ui';
@@ -21,13 +19,12 @@ export function DayClassesScreen({ route }: ScreenProps<'DayClasses'>): ReactNod
   return (
     <Screen header={<StackHeader title={t('myTraining.filterAll')} />}>
       <ScrollContent>
-        <WeekPager keepsWeekday selectedDate={selectedDate} onSelectDate={selectDate} />
-        <WeekStrip
+        <DaySelector
+          keepsWeekday
+          classes={weekClasses}
           selectedDate={selectedDate}
           onSelectDate={selectDate}
-          classDates={weekClasses.map((item) => item.date)}
         />
-        <GymTimeNotice />
         <QueryView query={dayQuery}>
           {(classes) =>
             classes.length > 0 ? (

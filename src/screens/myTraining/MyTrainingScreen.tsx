@@ -5,11 +5,9 @@ import { useWindowDimensions } from 'react-native';
 
 import type { ClassResponse } from '@/api/generated';
 import { ClassAgenda } from '@/components/classes/ClassAgenda';
+import { DaySelector } from '@/components/classes/DaySelector';
 import { EmptyTimetable } from '@/components/classes/EmptyTimetable';
-import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { NextWeekPrompt } from '@/components/classes/NextWeekPrompt';
-import { WeekPager } from '@/components/classes/WeekPager';
-import { WeekStrip } from '@/components/classes/WeekStrip';
 import { RecentSessions } from '@/components/RecentSessions';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
@@ -103,13 +101,7 @@ export function MyTrainingScreen(): ReactNode {
           value={filter}
           onChange={setFilter}
         />
-        <WeekPager selectedDate={selectedDate} onSelectDate={selectDate} />
-        <WeekStrip
-          selectedDate={selectedDate}
-          onSelectDate={selectDate}
-          classDates={weekClasses.map((item) => item.date)}
-        />
-        <GymTimeNotice />
+        <DaySelector classes={weekClasses} selectedDate={selectedDate} onSelectDate={selectDate} />
         <QueryView query={weekQuery}>
           {() => renderAgenda(weekClasses.filter((item) => item.date >= selectedDate))}
         </QueryView>
