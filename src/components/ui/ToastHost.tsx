@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore } from '@/stores/toast';
@@ -10,6 +11,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3500;
+// Clears the tab bar, and the main button of a screen or a sheet.
+const BOTTOM_OFFSET = 92;
 
 /** Displays the message of `showToast` above every screen and sheet. */
 export function ToastHost(): ReactNode {
@@ -23,34 +26,40 @@ export function ToastHost(): ReactNode {
 
   return (
     toast && (
-      <FadeIn
-        style={[styles.toast, { top: insets.top + spacing.xs, borderColor: colors[toast.tone] }]}
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
       >
-        <Icon
-          name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
-          color={toast.tone}
-        />
-        <Text flex variant="bodyStrong">
-          {toast.message}
-        </Text>
-      </FadeIn>
+        <FadeIn style={[styles.toast, { borderColor: colors[toast.tone] }]}>
+          <Icon
+            name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+            color={toast.tone}
+          />
+          <Text variant="bodyStrong">{toast.message}</Text>
+        </FadeIn>
+      </KeyboardStickyView>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
-    right: spacing.md,
-    left: spacing.md,
+    right: spacing.lg,
+    left: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: 14,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
     borderWidth: 1,
     backgroundColor: colors.raised,
     boxShadow: shadows.action,
-    pointerEvents: 'none',
   },
 });
