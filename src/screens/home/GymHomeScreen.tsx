@@ -17,12 +17,13 @@ import { StudentGrid } from './StudentGrid';
 
 export function GymHomeScreen(): ReactNode {
   const dashboardQuery = useDashboard();
+  const isNewGym = dashboardQuery.data?.setup.hasClass === false;
   return (
     <Screen header={<TabHeader />}>
       <ScrollContent>
         <ViewSwitcher />
         {dashboardQuery.data && <SetupChecklist dashboard={dashboardQuery.data} />}
-        <GymTodayClasses />
+        {!isNewGym && <GymTodayClasses />}
         <TimetableWarning />
         <LatestSummaryCard />
         <GymShortcuts />
