@@ -9,7 +9,7 @@ import { usePhotoUrl } from '@/queries/media';
 import { getAvatarGradient, radii, type TextVariant } from '@/theme';
 
 import { MediaImage } from './media/MediaImage';
-import { Text } from './ui';
+import { Icon, Text } from './ui';
 
 const SIZES = {
   small: { diameter: 28, variant: 'tabStrong' },
@@ -30,6 +30,7 @@ interface AvatarProps {
 
 export function Avatar({ person, size = 'medium' }: AvatarProps): ReactNode {
   const { diameter, variant } = SIZES[size];
+  const initials = getInitials(person.displayName);
   return (
     <LinearGradient
       aria-hidden
@@ -38,9 +39,13 @@ export function Avatar({ person, size = 'medium' }: AvatarProps): ReactNode {
       end={{ x: 1, y: 1 }}
       style={[styles.avatar, { width: diameter, height: diameter }]}
     >
-      <Text variant={variant} maxFontSizeMultiplier={1.1}>
-        {getInitials(person.displayName)}
-      </Text>
+      {initials ? (
+        <Text variant={variant} maxFontSizeMultiplier={1.1}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person" size={diameter / 2} color="text" />
+      )}
       {person.photoId ? <Photo photoId={person.photoId} /> : null}
     </LinearGradient>
   );

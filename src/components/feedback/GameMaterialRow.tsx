@@ -4,20 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GameSummary } from '@/api/generated';
-import { describeGame } from '@/components/games/gameLabels';
+import { describeGame, PHASE_ICONS } from '@/components/games/gameLabels';
+import { SMALL_WIDTH, VIDEO_ASPECT_RATIO } from '@/components/media/VideoThumbnail';
 import { Icon, RowContent, Touchable } from '@/components/ui';
-import { colors, radii } from '@/theme';
+import { gamePhaseColors, getTint, radii } from '@/theme';
 
 /** A game, laid out like the small video rows beside it. */
 export function GameMaterialRow({ game }: { game: GameSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const color = gamePhaseColors[game.phase];
   return (
     <Touchable onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}>
       <RowContent
         leading={
-          <View style={styles.tile}>
-            <Icon name="dice-outline" size={24} />
+          <View style={[styles.tile, { backgroundColor: getTint(color) }]}>
+            <Icon name={PHASE_ICONS[game.phase]} size={24} color={color} />
           </View>
         }
         title={game.title}
@@ -29,11 +31,10 @@ export function GameMaterialRow({ game }: { game: GameSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
-    width: 88,
-    height: 50,
+    width: SMALL_WIDTH,
+    aspectRatio: VIDEO_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,
-    backgroundColor: colors.raised,
   },
 });

@@ -1,8 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import type { GameSummary } from '@/api/generated';
+import type { GamePhase, GameSummary } from '@/api/generated';
+import type { IconName } from '@/components/ui';
 
 const SECONDS_PER_MINUTE = 60;
+
+export const PHASE_ICONS: Record<GamePhase, IconName> = {
+  warmup: 'walk',
+  drill: 'repeat',
+  positional: 'locate',
+  live: 'flame',
+};
 
 /** Returns "3 min" for whole minutes, and "90 s" otherwise. */
 export function formatRoundLength(t: TFunction, seconds: number): string {

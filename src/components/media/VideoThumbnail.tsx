@@ -54,17 +54,16 @@ function getBarFraction({ media, positionSec, durationSec, isWatched }: VideoSum
 
 interface VideoThumbnailProps {
   video: VideoSummary;
-  size?: 'medium' | 'small';
+  /** `large` fills the width of its parent. */
+  size?: 'small' | 'medium' | 'large';
 }
 
 export function VideoThumbnail({ video, size = 'medium' }: VideoThumbnailProps): ReactNode {
   const mediumWidth = Math.min(MAX_WIDTH, useWindowDimensions().width * WINDOW_WIDTH_RATIO);
+  const widths = { small: SMALL_WIDTH, medium: mediumWidth, large: '100%' } as const;
   const icon = getOverlayIcon(video);
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { width: size === 'small' ? SMALL_WIDTH : mediumWidth }]}
-    >
+    <View aria-hidden style={[styles.frame, { width: widths[size] }]}>
       <Poster id={video.id} media={video.media} />
       {icon && <Icon name={icon} size={24} color="text" />}
       {video.durationSec && !icon ? (

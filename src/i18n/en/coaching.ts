@@ -167,5 +167,6 @@ export const summaries = {
   title: 'Summaries',
   topStruggle_one: 'Top struggle: {{system}} ({{count}} student).',
   topStruggle_other: 'Top struggle: {{system}} ({{count}} students).',
+  trend: 'Trend',
   whoTrained: 'Who trained',
 };

@@ -169,5 +169,6 @@ export const summaries = {
   title: 'Bilans',
   topStruggle_one: 'Difficulté principale : {{system}} ({{count}} élève).',
   topStruggle_other: 'Difficulté principale : {{system}} ({{count}} élèves).',
+  trend: 'Tendance',
   whoTrained: 'Qui s’est entraîné',
 };

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CreateGymRequestSchema } from '@/api/generated/schemas.gen';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { Button, ErrorNotice, FormContent, FormTextField, SelectField } from '@/components/ui';
+import {
+  Button,
+  Cover,
+  ErrorNotice,
+  FormContent,
+  FormTextField,
+  SelectField,
+} from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getTimeZoneCity } from '@/lib/timeZones';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,6 +29,7 @@ export function EditGymScreen({ navigation, route }: ScreenProps<'EditGym'>): Re
   const { gym } = useMe();
   const updateGym = useUpdateGym();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: gym.name } });
+  const typedName = useWatch({ control, name: 'name' });
   const timeZone = route.params?.timeZone ?? gym.timeZone;
 
   const submitForm = handleSubmit(({ name }) => updateGym.mutate({ body: { name, timeZone } }));
@@ -42,6 +50,7 @@ export function EditGymScreen({ navigation, route }: ScreenProps<'EditGym'>): Re
       }
     >
       <FormContent>
+        <Cover label={getTimeZoneCity(timeZone)} title={typedName.trim() || gym.name} />
         <FormTextField
           control={control}
           name="name"

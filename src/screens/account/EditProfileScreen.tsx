@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { JoinGymRequestSchema } from '@/api/generated/schemas.gen';
+import { Avatar } from '@/components/Avatar';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { RankPicker } from '@/components/RankPicker';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { Button, ErrorNotice, FormContent, FormTextField } from '@/components/ui';
+import { Button, Column, ErrorNotice, FormContent, FormTextField } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useMe, useUpdateMe } from '@/queries/me';
 import { showToast } from '@/stores/toast';
@@ -19,6 +20,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { displayName: me.displayName, rank: { belt: me.belt, stripes: me.stripes } },
   });
+  const typedName = useWatch({ control, name: 'displayName' });
 
   const submitForm = handleSubmit(({ displayName, rank }) =>
     updateMe.mutate({ body: { displayName, ...rank } }),
@@ -40,6 +42,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       }
     >
       <FormContent>
+        <Column align="center">
+          <Avatar size="extraLarge" person={{ ...me, displayName: typedName }} />
+        </Column>
         <FormTextField
           control={control}
           name="displayName"

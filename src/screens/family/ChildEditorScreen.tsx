@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CreateChildRequestSchema } from '@/api/generated/schemas.gen';
+import { Avatar } from '@/components/Avatar';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import {
   Button,
+  Column,
   ErrorNotice,
   FormContent,
   FormStepper,
@@ -32,6 +34,7 @@ export function ChildEditorScreen({ navigation, route }: ScreenProps<'ChildEdito
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { name: child?.name ?? '', age: child?.age ?? DEFAULT_AGE },
   });
+  const typedName = useWatch({ control, name: 'name' });
   const saveChild = child ? updateChild : createChild;
 
   const submitForm = handleSubmit((values) =>
@@ -60,6 +63,12 @@ export function ChildEditorScreen({ navigation, route }: ScreenProps<'ChildEdito
       }
     >
       <FormContent>
+        <Column align="center">
+          <Avatar
+            size="extraLarge"
+            person={{ id: child?.id ?? newChildId, displayName: typedName }}
+          />
+        </Column>
         <FormTextField
           control={control}
           name="name"

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { Column, EmptyState, PageTitle, QueryList, Text } from '@/components/ui';
+import { CardSkeleton, Column, EmptyState, PageTitle, QueryList, Text } from '@/components/ui';
 import { useParentResources } from '@/queries/parentResources';
 
-import { ResourceRow } from './ResourceRow';
+import { ResourceCard } from './ResourceCard';
 
 export function ResourcesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function ResourcesScreen(): ReactNode {
             <Text color="muted">{t('parentResources.intro')}</Text>
           </Column>
         }
-        skeleton={<VideoListSkeleton />}
+        skeleton={<CardSkeleton heights={[244, 244]} />}
         emptyState={
           <EmptyState
             icon="play"
@@ -30,7 +29,7 @@ export function ResourcesScreen(): ReactNode {
             message={t('parentResources.emptyMessage')}
           />
         }
-        renderItem={(video) => <ResourceRow video={video} />}
+        renderItem={(video) => <ResourceCard video={video} />}
       />
     </Screen>
   );

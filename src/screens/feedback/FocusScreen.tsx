@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { MaterialRow } from '@/components/feedback/MaterialRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { Column, EmptyState, MatArtwork, QueryList, SectionHeader, Text } from '@/components/ui';
+import { Cover, EmptyState, QueryList, SectionHeader } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { getFocusLabel } from '@/i18n/focusLabel';
 import { deriveHue } from '@/lib/hue';
 import type { ScreenProps } from '@/navigation/types';
 import { useMaterials } from '@/queries/materials';
-import { radii, spacing } from '@/theme';
 
 export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactNode {
   const { focus } = route.params;
@@ -23,15 +21,11 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactNode {
       <QueryList
         query={materialsQuery}
         header={
-          <Column justify="flex-end" style={styles.cover}>
-            <MatArtwork hue={deriveHue(focus.area)} />
-            <Text variant="label">
-              {t('focus.weekOf', { date: formatter.formatDate(focus.weekStart, 'monthDay') })}
-            </Text>
-            <Text role="heading" variant="cover">
-              {getFocusLabel(t, focus)}
-            </Text>
-          </Column>
+          <Cover
+            hue={deriveHue(focus.area)}
+            label={t('focus.weekOf', { date: formatter.formatDate(focus.weekStart, 'monthDay') })}
+            title={getFocusLabel(t, focus)}
+          />
         }
         getItemType={(material) => material.type}
         renderItem={(material, previousMaterial) => (
@@ -54,7 +48,3 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { minHeight: 150, overflow: 'hidden', padding: spacing.lg, borderRadius: radii.card },
-});

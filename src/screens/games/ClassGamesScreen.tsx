@@ -8,8 +8,8 @@ import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import {
   Button,
-  Column,
   ConfirmSheet,
+  Cover,
   EmptyState,
   ErrorNotice,
   getDisplayableData,
@@ -17,10 +17,10 @@ import {
   ListCard,
   QueryView,
   ScrollContent,
-  Text,
 } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { moveItem } from '@/lib/arrays';
+import { deriveHue } from '@/lib/hue';
 import type { ScreenProps } from '@/navigation/types';
 import { useClass } from '@/queries/classes';
 import {
@@ -162,14 +162,11 @@ export function ClassGamesScreen({ route }: ScreenProps<'ClassGames'>): ReactNod
         <QueryView query={classQuery}>
           {(classSession) => (
             <>
-              <Column>
-                <Text role="heading" variant="title">
-                  {classSession.name}
-                </Text>
-                <Text color="muted">
-                  {formatter.formatDateTime(classSession.date, classSession.startTime)}
-                </Text>
-              </Column>
+              <Cover
+                hue={deriveHue(classSession.type)}
+                label={formatter.formatDateTime(classSession.date, classSession.startTime)}
+                title={classSession.name}
+              />
               <EditableGameList classSession={classSession} />
             </>
           )}

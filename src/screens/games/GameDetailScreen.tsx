@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { GameDetailResponse } from '@/api/generated';
 import { formatRoundLength } from '@/components/games/gameLabels';
@@ -9,23 +8,12 @@ import { WinConditionList } from '@/components/games/WinConditionList';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import {
-  Badge,
-  Button,
-  Column,
-  Field,
-  GradientFill,
-  MatArtwork,
-  Notice,
-  Row,
-  ScrollContent,
-  Text,
-} from '@/components/ui';
+import { Badge, Button, Cover, Field, Notice, Row, ScrollContent } from '@/components/ui';
 import { deriveHue } from '@/lib/hue';
 import type { ScreenProps } from '@/navigation/types';
 import { useGame } from '@/queries/games';
 import { useMe } from '@/queries/me';
-import { gamePhaseColors, radii, spacing } from '@/theme';
+import { gamePhaseColors } from '@/theme';
 
 import { AddToClassSheet } from './AddToClassSheet';
 import { GameMenu, RestoreGameButton } from './GameMenu';
@@ -34,18 +22,13 @@ function GameCover({ game }: { game: GameDetailResponse }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Column justify="flex-end" gap="xs" style={styles.cover}>
-        <MatArtwork hue={deriveHue(game.system)} />
-        <GradientFill name="videoScrim" radius={radii.card} />
-        <Text variant="label">
-          {game.ownerName
-            ? t('games.byCoach', { name: game.ownerName })
-            : t('games.byFormerPartner')}
-        </Text>
-        <Text role="heading" variant="title">
-          {game.title}
-        </Text>
-      </Column>
+      <Cover
+        hue={deriveHue(game.system)}
+        label={
+          game.ownerName ? t('games.byCoach', { name: game.ownerName }) : t('games.byFormerPartner')
+        }
+        title={game.title}
+      />
       <Row wrap>
         <Badge color={gamePhaseColors[game.phase]} label={t(`phases.${game.phase}`)} />
         <Badge label={t(`systems.${game.system}`)} />
@@ -110,7 +93,3 @@ export function GameDetailScreen({ route }: ScreenProps<'GameDetail'>): ReactNod
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { minHeight: 150, padding: spacing.lg, overflow: 'hidden', borderRadius: radii.card },
-});

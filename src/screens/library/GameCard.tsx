@@ -2,17 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { GamePhase, GameResponse } from '@/api/generated';
-import { describeGame } from '@/components/games/gameLabels';
-import { Card, Chevron, Column, type IconName, IconTile, Row, Text } from '@/components/ui';
+import type { GameResponse } from '@/api/generated';
+import { describeGame, PHASE_ICONS } from '@/components/games/gameLabels';
+import { Card, Chevron, Column, IconTile, Row, Text } from '@/components/ui';
 import { gamePhaseColors } from '@/theme';
-
-const PHASE_ICONS: Record<GamePhase, IconName> = {
-  warmup: 'walk',
-  drill: 'repeat',
-  positional: 'locate',
-  live: 'flame',
-};
 
 export function GameCard({ game }: { game: GameResponse }): ReactNode {
   const { t } = useTranslation();

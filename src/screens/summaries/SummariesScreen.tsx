@@ -18,6 +18,8 @@ import {
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSummaries } from '@/queries/summaries';
 
+import { SessionTrendCard } from './SessionTrendCard';
+
 const DUE_TIME = '22:00';
 
 function SummaryCard({
@@ -51,13 +53,16 @@ export function SummariesScreen(): ReactNode {
       <QueryList
         query={summariesQuery}
         header={
-          <SegmentedControl
-            label={t('progress.period')}
-            options={Object.values(SummaryPeriod)}
-            getOptionLabel={(option) => t(`summaries.periods.${option}`)}
-            value={period}
-            onChange={setPeriod}
-          />
+          <>
+            <SegmentedControl
+              label={t('progress.period')}
+              options={Object.values(SummaryPeriod)}
+              getOptionLabel={(option) => t(`summaries.periods.${option}`)}
+              value={period}
+              onChange={setPeriod}
+            />
+            <SessionTrendCard summaries={summariesQuery.data ?? []} />
+          </>
         }
         skeleton={<CardSkeleton heights={[150, 150, 150]} />}
         renderItem={(summary, previousSummary) => (
