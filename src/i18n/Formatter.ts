@@ -45,6 +45,11 @@ function formatWallClock(
   return format.format(new Date(`${isoDateTime}Z`));
 }
 
+/** Keeps a value such as "16 h 30" on one line. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export class Formatter {
   private readonly language: string;
   private readonly t: TFunction;
@@ -114,11 +119,12 @@ export class Formatter {
 
   /** Formats HH:mm or HH:mm:ss. */
   formatTime(time: string): string {
-    return formatWallClock(this.language, `2000-01-01T${time}`, {
+    const text = formatWallClock(this.language, `2000-01-01T${time}`, {
       hour: 'numeric',
       minute: '2-digit',
       hourCycle: this.uses24Hours() ? 'h23' : 'h12',
     });
+    return preventLineBreaks(text);
   }
 
   /** Formats the time of an instant in the device's time zone. */
