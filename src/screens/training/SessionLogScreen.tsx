@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Attire } from '@/api/generated';
 import { ConfirmSheet, Notice } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,8 +29,10 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
   const { date, classSession: requestedClass } = route.params ?? {};
   const suggestedClass = useSuggestedClass(date);
   const initialClass = requestedClass ?? suggestedClass;
+  const logs = useTrainingLogs().data ?? [];
+  const similarLog = logs.find((log) => log.className === initialClass?.name) ?? logs[0];
   const initialValues = {
-    ...createBlankValues(useTrainingLogs().data?.[0]),
+    ...createBlankValues(similarLog),
     ...(date && { date }),
     ...(initialClass && toClassValues(initialClass)),
   };
@@ -41,19 +44,18 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
     defaultValues: restoredDraft ? toDraftValues(restoredDraft, date) : initialValues,
   });
 
-  // The timetable can load after the form opens. A stored draft means that the form was changed.
-  const prefillUnchangedForm = useEffectEvent((classId: string) => {
+  // The timetable and the logs can load after the form opens.
+  const prefillUnchangedForm = useEffectEvent((classId: string | null, attire: Attire) => {
+    // A stored draft means that the form was changed.
     const isUnchanged = createLog.isIdle && !sessionDraft.getValue(me.id);
-    if (isUnchanged && form.getValues('classId') !== classId) {
+    const values = form.getValues();
+    if (isUnchanged && (values.classId !== classId || values.attire !== attire)) {
       form.reset(initialValues);
     }
   });
-  const initialClassId = initialClass?.id;
   useEffect(() => {
-    if (initialClassId) {
-      prefillUnchangedForm(initialClassId);
-    }
-  }, [initialClassId]);
+    prefillUnchangedForm(initialValues.classId, initialValues.attire);
+  }, [initialValues.classId, initialValues.attire]);
 
   useEffect(() => {
     if (createLog.isSuccess) {
