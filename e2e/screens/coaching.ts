@@ -4,6 +4,7 @@ const openRoster = tapKey('tabs.roster', 'tab');
 const openCohort = [openRoster, tapName(/^Competition team/, 'radio')];
 const openStudent = [openRoster, tapName(/^Alex Martin/)];
 const openInbox = tapKey('checkIns.inbox');
+const openSummaries = tapKey('summaries.title');
 const seededCoach = { account: 'coach', needsSeedData: true } as const;
 
 export const screens: CatalogScreen[] = [
@@ -19,6 +20,6 @@ export const screens: CatalogScreen[] = [
   { name: 'CheckInInbox', account: 'coach', steps: [openInbox] },
   { name: 'CheckInInbox-reply', ...seededCoach, steps: [openInbox, tapKey('checkIns.reply')] },
   { name: 'Leaderboard', account: 'coach', steps: [tapKey('leaderboard.title')] },
-  { name: 'Summaries', account: 'coach', steps: [tapKey('summaries.title')] },
-  { name: 'SummaryDetail', ...seededCoach, steps: [tapKey('summaries.summary')] },
+  { name: 'Summaries', account: 'coach', steps: [openSummaries] },
+  { name: 'SummaryDetail', ...seededCoach, steps: [openSummaries, tapName(/\d+ (rolls|combats)/)] },
 ];

@@ -14,6 +14,7 @@ import {
 import { expect, test } from '../support/test';
 
 const BLOCKED_STEP_TIMEOUT_MS = 5000;
+const LONG_NAME_LENGTH = 60;
 
 async function openScreen(
   app: AppDriver,
@@ -55,6 +56,23 @@ async function openInFrench(app: AppDriver, screen: CatalogScreen) {
   await openScreen(app, screen, { language: 'fr-CA' });
 }
 
+/** Pads every name and title in the API's responses to the longest name that a form accepts. */
+async function openWithLongNames(app: AppDriver, screen: CatalogScreen) {
+  await app.page.route('**', async (route, request) => {
+    if (request.resourceType() !== 'xhr' || request.method() !== 'GET') {
+      return route.fallback();
+    }
+    const response = await route.fetch();
+    const json = JSON.parse(await response.text(), (key, value) =>
+      value && /^(name|title|\w+Name)$/.test(key)
+        ? value.padEnd(LONG_NAME_LENGTH, ' Vasconcelos de Albuquerque')
+        : value,
+    );
+    await route.fulfill({ response, json });
+  });
+  await openScreen(app, screen);
+}
+
 const VARIANTS = {
   content: { open: openScreen },
   tall: { open: openScreen, options: { viewport: { width: 430, height: 1600 } } },
@@ -62,6 +80,7 @@ const VARIANTS = {
     open: openInFrench,
     options: { locale: 'fr-CA', viewport: { width: 320, height: 720 } },
   },
+  long: { open: openWithLongNames, options: { viewport: { width: 320, height: 720 } } },
   empty: { open: (app, screen) => openScreen(app, screen, { isSeeded: false }) },
   loading: { open: (app, screen) => openWithBrokenNetwork(app, screen, 'stall') },
   offline: { open: (app, screen) => openWithBrokenNetwork(app, screen, 'offline') },
@@ -83,6 +102,8 @@ async function saveStableScreenshot(app: AppDriver, filePath: string) {
     expect(isStable).toBe(true);
   }).toPass({ intervals: [200] });
 }
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 for (const [variantName, { open, options }] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {
