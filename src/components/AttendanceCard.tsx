@@ -1,33 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AttendanceResponse } from '@/api/generated';
-import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
+import { colors, radii, sizes, spacing } from '@/theme';
 
-import { Badge, Card, IconTile, RowContent } from './ui';
+import { Badge, Card, Column, RowContent, Text } from './ui';
 
-const STATUS_STYLES = {
-  present: { name: 'checkmark', color: 'success' },
-  absent: { name: 'close', color: 'danger' },
+const STATUS_BADGES = {
+  present: { icon: 'checkmark', color: 'success' },
+  absent: { icon: 'close', color: 'danger' },
 } as const;
 
 export function AttendanceCard({ attendance }: { attendance: AttendanceResponse }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const today = useToday();
   const { classSession, status } = attendance;
   const { name, date, startTime } = classSession;
   return (
     <Card accessible>
       <RowContent
-        leading={<IconTile {...STATUS_STYLES[status]} />}
-        title={name}
-        subtitle={`${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(startTime)}`}
-        trailing={
-          <Badge color={STATUS_STYLES[status].color} label={t(`attendance.statuses.${status}`)} />
+        leading={
+          <Column align="center" justify="center" style={styles.date}>
+            <Text variant="caption" color="muted">
+              {formatter.formatDate(date, 'monthShort')}
+            </Text>
+            <Text variant="section">{formatter.formatDate(date, 'day')}</Text>
+          </Column>
         }
+        title={name}
+        subtitle={`${formatter.formatDate(date, 'weekdayShort')} · ${formatter.formatTime(startTime)}`}
+        trailing={<Badge {...STATUS_BADGES[status]} label={t(`attendance.statuses.${status}`)} />}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  date: {
+    minWidth: sizes.touchTarget,
+    padding: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.raised,
+  },
+});

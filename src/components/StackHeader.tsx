@@ -25,7 +25,7 @@ export function StackHeader({ title, isForm, action }: StackHeaderProps): ReactN
         label={isForm ? t('common.close') : t('common.back')}
         onPress={navigation.goBack}
       />
-      <Text flex role="heading" variant="section" align="center" numberOfLines={1}>
+      <Text flex role="heading" variant="section" align="center" numberOfLines={2}>
         {title}
       </Text>
       <Row gap="none" style={styles.action}>

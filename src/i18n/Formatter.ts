@@ -13,6 +13,7 @@ const DATE_STYLES = {
   /** The day beside a weekday or a month. */
   inlineDay: { day: 'numeric' },
   month: { month: 'long' },
+  monthShort: { month: 'short' },
   monthDay: { month: 'short', day: 'numeric' },
   monthDayLong: { month: 'long', day: 'numeric' },
   monthDayYear: { month: 'short', day: 'numeric', year: 'numeric' },

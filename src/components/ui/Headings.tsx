@@ -39,7 +39,11 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactNode {
   return (
-    <Row justify="space-between" style={action && styles.headerWithAction}>
+    <Row
+      wrap={!action}
+      justify="space-between"
+      style={action ? styles.headerWithAction : styles.header}
+    >
       <Text role="heading" variant={variant} color={variant === 'label' ? 'muted' : 'text'}>
         {title}
       </Text>
@@ -61,6 +65,7 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   pageTitle: { minHeight: sizes.touchTarget },
+  header: { rowGap: spacing.none },
   headerWithAction: { marginVertical: -spacing.sm },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -8,7 +8,7 @@ export const auth = {
     'Nous vous enverrons un code à six chiffres. Première visite? Ce code crée votre compte.',
   invalidEmail: 'Entrez une adresse complète, comme nom@example.com.',
   resend: 'Envoyer un nouveau code',
-  resendIn: 'Nouveau code possible dans {{seconds}} s',
+  resendIn: 'Nouveau code possible dans {{seconds}} s',
   sendCode: 'Envoyer le code',
   sessionExpired:
     'Votre session a pris fin. Ce qui n’est pas synchronisé est conservé jusqu’à votre retour.',
@@ -56,23 +56,23 @@ export const account = {
   preferences: 'Préférences',
   profile: 'Profil',
   profileSaved: 'Profil enregistré',
-  sessionsPerWeek_one: '{{count}} séance par semaine',
-  sessionsPerWeek_other: '{{count}} séances par semaine',
+  sessionsPerWeek_one: '{{count}} séance par semaine',
+  sessionsPerWeek_other: '{{count}} séances par semaine',
   settings: 'Réglages',
   signOut: 'Se déconnecter',
   signOutMessage: 'Pour revenir, il vous faudra un nouveau code envoyé à {{email}}.',
   signOutTitle: 'Se déconnecter d’Underhook?',
   unsyncedWarning_one:
-    '{{count}} entrée n’est pas synchronisée. Elle reste sur ce téléphone jusqu’à votre prochaine connexion.',
+    '{{count}} entrée n’est pas synchronisée. Elle reste sur ce téléphone jusqu’à votre prochaine connexion.',
   unsyncedWarning_other:
-    '{{count}} entrées ne sont pas synchronisées. Elles restent sur ce téléphone jusqu’à votre prochaine connexion.',
+    '{{count}} entrées ne sont pas synchronisées. Elles restent sur ce téléphone jusqu’à votre prochaine connexion.',
   version: 'Underhook {{version}}',
   view: 'Vue',
 };
 
 export const notifications = {
-  bellWithUnread_one: 'Notifications, {{count}} non lue',
-  bellWithUnread_other: 'Notifications, {{count}} non lues',
+  bellWithUnread_one: 'Notifications, {{count}} non lue',
+  bellWithUnread_other: 'Notifications, {{count}} non lues',
   emptyMessage: 'Les nouvelles de vos cours et de votre club s’afficheront ici.',
   emptyTitle: 'Vous êtes à jour',
   markAllRead: 'Tout marquer comme lu',

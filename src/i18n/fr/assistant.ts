@@ -12,7 +12,7 @@ export const assistant = {
   retry: 'Réessayer',
   source_zero: 'Aucune séance notée',
   source_one: 'D’après votre dernière séance',
-  source_other: 'D’après vos {{count}} dernières séances',
+  source_other: 'D’après vos {{count}} dernières séances',
   suggestions: {
     drill: 'Que travailler maintenant?',
     week: 'Revoir ma semaine',

@@ -2,7 +2,7 @@ export const challenges = {
   addFirst: 'Ajoutez votre premier défi',
   all: 'Tous les défis',
   daysLeft_one: 'Dernier jour',
-  daysLeft_other: 'Encore {{count}} jours',
+  daysLeft_other: 'Encore {{count}} jours',
   emptyCoachMessage:
     'Choisissez un exercice pour la semaine. Les membres le filment et gagnent des points.',
   emptyMessage: 'Les défis de votre coach apparaîtront ici.',
@@ -10,8 +10,8 @@ export const challenges = {
   entered: 'Relevé',
   enteredMessage: 'Défi relevé. Vous avez gagné {{xp}} XP.',
   entries: 'Participations',
-  entryCount_one: '{{count}} participation',
-  entryCount_other: '{{count}} participations',
+  entryCount_one: '{{count}} participation',
+  entryCount_other: '{{count}} participations',
   entryRemovedNotification: 'Votre coach a retiré votre participation au défi',
   noEntriesMessages: {
     ended: 'Personne n’a relevé ce défi.',

@@ -17,8 +17,8 @@ export const classTypeAbbreviations = {
 export const classes = {
   bookedOfCapacity: 'Inscrits : {{bookedCount}} sur {{capacity}}',
   class: 'Cours',
-  classCount_one: '{{count}} cours',
-  classCount_other: '{{count}} cours',
+  classCount_one: '{{count}} cours',
+  classCount_other: '{{count}} cours',
   everyWeekday: 'Chaque {{weekday}} à {{time}}',
   finished: 'Terminé',
   full: 'Le cours est complet',
@@ -29,8 +29,8 @@ export const classes = {
   noneOnDay: 'Aucun cours ce jour-là',
   noneToday: 'Aucun cours aujourd’hui',
   previousWeek: 'Semaine précédente',
-  spotsLeft_one: '{{count}} place libre',
-  spotsLeft_other: '{{count}} places libres',
+  spotsLeft_one: '{{count}} place libre',
+  spotsLeft_other: '{{count}} places libres',
   waitingCount: '{{waitlistCount}} en attente',
 };
 
@@ -68,8 +68,8 @@ export const myTraining = {
     'Activez les cours que vous suivez d’habitude. Choisir un cours ne réserve pas de place.',
   chooseMessage: 'Choisissez vos cours habituels pour les retrouver dès l’ouverture.',
   chooseTitle: 'Composez votre semaine',
-  chosenCount_one: '{{count}} cours par semaine',
-  chosenCount_other: '{{count}} cours par semaine',
+  chosenCount_one: '{{count}} cours par semaine',
+  chosenCount_other: '{{count}} cours par semaine',
   emptyGymMessage: 'Votre coach n’a pas encore ajouté l’horaire. Les cours s’afficheront ici.',
   emptyGymCoachMessage: 'Passez à la vue Club depuis l’accueil pour ajouter votre horaire.',
   emptyGymTitle: 'Aucun cours pour l’instant',

@@ -38,14 +38,14 @@ export const common = {
 export const format = {
   dateAtTime: '{{date}} à {{time}}',
   dayRange: '{{startDay}} – {{endDay}} {{month}}',
-  hours: '{{hours, number}} h',
-  hoursAgo: 'Il y a {{hours}} h',
-  hoursAndMinutes: '{{hours, number}} h {{minutes, number(minimumIntegerDigits: 2)}}',
+  hours: '{{hours, number}} h',
+  hoursAgo: 'Il y a {{hours}} h',
+  hoursAndMinutes: '{{hours, number}} h {{minutes, number(minimumIntegerDigits: 2)}}',
   justNow: 'À l’instant',
   lastWeek: 'Semaine dernière',
   list: '{{head}} et {{last}}',
-  minutes: '{{minutes}} min',
-  minutesAgo: 'Il y a {{minutes}} min',
+  minutes: '{{minutes}} min',
+  minutesAgo: 'Il y a {{minutes}} min',
   minuteUnit: 'min',
   number: '{{value, number}}',
   thisWeek: 'Cette semaine',
@@ -63,9 +63,9 @@ export const validation = {
 export const sync = {
   offline: 'Vous êtes hors ligne. Voici ce qui est enregistré sur ce téléphone.',
   offlineWithPending_one:
-    'Vous êtes hors ligne. {{count}} entrée sera synchronisée à la reconnexion.',
+    'Vous êtes hors ligne. {{count}} entrée sera synchronisée à la reconnexion.',
   offlineWithPending_other:
-    'Vous êtes hors ligne. {{count}} entrées seront synchronisées à la reconnexion.',
+    'Vous êtes hors ligne. {{count}} entrées seront synchronisées à la reconnexion.',
   pending: 'En attente',
   rejected: 'Non synchronisé',
   storageFailed: 'Enregistrement impossible sur ce téléphone. Libérez de l’espace et réessayez.',

@@ -36,8 +36,8 @@ export const games = {
   archiveTitle: 'Archiver « {{title}} »?',
   byCoach: 'Par {{name}}',
   byFormerPartner: 'Par un ancien partenaire',
-  count_one: '{{count, number}} jeu',
-  count_other: '{{count, number}} jeux',
+  count_one: '{{count, number}} jeu',
+  count_other: '{{count, number}} jeux',
   countLabel_one: 'jeu',
   countLabel_other: 'jeux',
   deletedToast: 'Jeu supprimé',
@@ -88,13 +88,13 @@ export const gameEditor = {
 
 export const classGames = {
   add: 'Ajouter',
-  added_one: 'Ajouté à {{count}} cours',
-  added_other: 'Ajouté à {{count}} cours',
+  added_one: 'Ajouté à {{count}} cours',
+  added_other: 'Ajouté à {{count}} cours',
   addFailed: 'Impossible d’ajouter le jeu. Vos choix sont conservés. {{reason}}',
   addGames: 'Ajouter des jeux',
   addToClass: 'Ajouter à un cours',
-  addToCount_one: 'Ajouter à {{count}} cours',
-  addToCount_other: 'Ajouter à {{count}} cours',
+  addToCount_one: 'Ajouter à {{count}} cours',
+  addToCount_other: 'Ajouter à {{count}} cours',
   alreadyAdded: 'Ajouté',
   edit: 'Modifier les jeux',
   emptyCoachMessage:

@@ -50,10 +50,10 @@ export const player = {
   replay: 'Revoir',
   showControls: 'Afficher les commandes',
   skipLabels: {
-    back: 'Reculer de {{seconds}} secondes',
-    forward: 'Avancer de {{seconds}} secondes',
+    back: 'Reculer de {{seconds}} secondes',
+    forward: 'Avancer de {{seconds}} secondes',
   },
-  skips: { back: '−{{seconds}} s', forward: '+{{seconds}} s' },
+  skips: { back: '−{{seconds}} s', forward: '+{{seconds}} s' },
   speed: 'Vitesse',
   watchOn: 'Regarder sur {{host}}',
 };
@@ -61,8 +61,8 @@ export const player = {
 export const video = {
   about: 'À propos',
   audiences: { gym: 'Tout le club', subscribers: 'Abonnés' },
-  chapterCount_one: '{{count}} chapitre',
-  chapterCount_other: '{{count}} chapitres',
+  chapterCount_one: '{{count}} chapitre',
+  chapterCount_other: '{{count}} chapitres',
   currentChapter: 'chapitre en cours',
   delete: 'Supprimer la vidéo',
   deleted: 'Vidéo supprimée',

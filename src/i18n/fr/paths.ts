@@ -22,8 +22,8 @@ export const paths = {
   progress: 'Progression : {{completedStepCount}} sur {{stepCount}}',
   start: 'Commencer · {{title}}',
   stepCompleted: 'Étape terminée · +{{xp}} XP',
-  stepCount_one: '{{count}} étape',
-  stepCount_other: '{{count}} étapes',
+  stepCount_one: '{{count}} étape',
+  stepCount_other: '{{count}} étapes',
   stepDone: 'Terminée · +{{xp}} XP',
   stepOfPath: 'Parcours {{title}} · Étape {{number}}',
   stepReset: 'Étape à refaire',
@@ -32,8 +32,8 @@ export const paths = {
 };
 
 export const pathEditor = {
-  addSteps_one: 'Ajouter {{count}} étape',
-  addSteps_other: 'Ajouter {{count}} étapes',
+  addSteps_one: 'Ajouter {{count}} étape',
+  addSteps_other: 'Ajouter {{count}} étapes',
   addVideos: 'Ajouter des vidéos',
   addVideosHint: 'Chacune devient une étape, dans l’ordre choisi.',
   addWrittenStep: 'Rédiger une étape',

@@ -2,8 +2,8 @@ export const accountData = {
   export: 'Exporter mes données',
   exportHint: 'Un fichier avec tout ce que vous avez noté et écrit',
   exporting: 'Préparation de votre fichier',
-  exportUnsynced_one: '{{count}} entrée non synchronisée ne sera pas dans le fichier',
-  exportUnsynced_other: '{{count}} entrées non synchronisées ne seront pas dans le fichier',
+  exportUnsynced_one: '{{count}} entrée non synchronisée ne sera pas dans le fichier',
+  exportUnsynced_other: '{{count}} entrées non synchronisées ne seront pas dans le fichier',
   title: 'Votre compte',
 };
 
@@ -35,7 +35,7 @@ export const deleteAccount = {
   bookingsDetail: 'Vos places à venir vont aux personnes en attente',
   cancel: 'Garder mon compte',
   children_one: 'Le profil de votre enfant',
-  children_other: 'Les profils de vos {{count}} enfants',
+  children_other: 'Les profils de vos {{count}} enfants',
   childrenDetail: 'Avec ceintures, réservations et présences',
   confirm: 'Supprimer définitivement',
   confirmCoachTitle: 'Supprimer votre compte et fermer {{gymName}}?',
@@ -60,8 +60,8 @@ export const deleteAccount = {
   subscribers_other: 'abonnés',
   title: 'Supprimer le compte',
   training: 'Profil et journal d’entraînement',
-  trainingDetail_one: '{{count}} séance et {{xp}} XP',
-  trainingDetail_other: '{{count}} séances et {{xp}} XP',
+  trainingDetail_one: '{{count}} séance et {{xp}} XP',
+  trainingDetail_other: '{{count}} séances et {{xp}} XP',
   videos_one: 'vidéo',
   videos_other: 'vidéos',
 };
@@ -116,8 +116,8 @@ export const reportQueue = {
     reply: 'Réponse à une publication',
   },
   notification: 'Un nouveau signalement est à examiner',
-  openCount_one: '{{count}} signalement à examiner',
-  openCount_other: '{{count}} signalements à examiner',
+  openCount_one: '{{count}} signalement à examiner',
+  openCount_other: '{{count}} signalements à examiner',
   remove: {
     action: 'Retirer',
     confirm: 'Retirer le contenu',

@@ -48,8 +48,8 @@ export const beltColors = {
 export const rank = {
   belt: 'Ceinture',
   noBelt: 'Aucune',
-  stripeCount_one: '{{count}} barrette',
-  stripeCount_other: '{{count}} barrettes',
+  stripeCount_one: '{{count}} barrette',
+  stripeCount_other: '{{count}} barrettes',
   stripes: 'Barrettes',
 };
 

@@ -11,7 +11,7 @@ import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { ReorderableRow } from '@/components/ReorderableRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
-import { Button, EmptyState, ErrorNotice, QueryList } from '@/components/ui';
+import { Button, EmptyState, ErrorNotice, ListCardRow, QueryList } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 import { useClassroom, useClassroomItems, useSaveClassroomItem } from '@/queries/classrooms';
 import { useMe } from '@/queries/me';
@@ -54,16 +54,18 @@ export function EditClassroomTabScreen({
   function renderVideo(video: VideoSummary): ReactNode {
     const index = videoIds.indexOf(video.id);
     return (
-      <ReorderableRow
-        leading={isWide && <VideoThumbnail video={video} size="small" />}
-        title={video.title}
-        subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
-        index={index}
-        rowCount={videoIds.length}
-        isMoving={saveItem.isPending}
-        onMove={(targetIndex) => swapAdjacentItems(Math.min(index, targetIndex))}
-        onPress={() => setMenuVideo(video)}
-      />
+      <ListCardRow isFirst={index === 0} isLast={index === videoIds.length - 1}>
+        <ReorderableRow
+          leading={isWide && <VideoThumbnail video={video} size="small" />}
+          title={video.title}
+          subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
+          index={index}
+          rowCount={videoIds.length}
+          isMoving={saveItem.isPending}
+          onMove={(targetIndex) => swapAdjacentItems(Math.min(index, targetIndex))}
+          onPress={() => setMenuVideo(video)}
+        />
+      </ListCardRow>
     );
   }
 
@@ -88,6 +90,7 @@ export function EditClassroomTabScreen({
     >
       <QueryList
         query={itemsQuery}
+        rowGap="none"
         renderItem={renderVideo}
         skeleton={<VideoListSkeleton />}
         header={<VideoUploadList />}

@@ -60,11 +60,13 @@ function NotificationCard({ notification }: { notification: NotificationResponse
               {body}
             </Text>
           ) : null}
-          <Text variant="secondary" color="muted">
-            {formatter.formatTimeAgo(createdAt, now)}
-          </Text>
+          <Row wrap justify="space-between">
+            <Text variant="secondary" color="muted">
+              {formatter.formatTimeAgo(createdAt, now)}
+            </Text>
+            {!readAt && <Badge label={t('notifications.unread')} />}
+          </Row>
         </Column>
-        {!readAt && <Badge label={t('notifications.unread')} />}
       </Row>
     </Card>
   );

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { System } from '@/api/generated';
 import { AssignFocusRequestSchema } from '@/api/generated/schemas.gen';
-import { Button, Chip, ChipGroup, ErrorNotice, Field, Sheet, TextField } from '@/components/ui';
+import { Button, Chip, ChipGroup, ErrorNotice, Field, FormTextField, Sheet } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useValidators } from '@/hooks/useValidators';
 import { createRange } from '@/lib/arrays';
 import { addDays, DAYS_PER_WEEK, getWeekStart } from '@/lib/dates';
 import { normalizeSearchText } from '@/lib/text';
@@ -15,28 +15,32 @@ import { showToast } from '@/stores/toast';
 
 const WEEK_OPTION_COUNT = 4;
 
-interface AssignFocusFormProps {
+interface AssignFocusSheetProps {
   studentIds: string[];
   onAssigned: () => void;
+  onClose: () => void;
 }
 
-function AssignFocusForm({ studentIds, onAssigned }: AssignFocusFormProps): ReactNode {
+export function AssignFocusSheet({
+  studentIds,
+  onAssigned,
+  onClose,
+}: AssignFocusSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { validateText } = useValidators();
   const assignFocus = useAssignFocus();
   const currentWeekStart = getWeekStart(useToday());
   const [weekStart, setWeekStart] = useState(currentWeekStart);
-  const [text, setText] = useState('');
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { area: '' } });
+  const area = useWatch({ control, name: 'area' });
   const namedSystem = Object.values(System).find(
-    (system) => normalizeSearchText(t(`systems.${system}`)) === normalizeSearchText(text),
+    (system) => normalizeSearchText(t(`systems.${system}`)) === normalizeSearchText(area),
   );
-  const textError = validateText(text, AssignFocusRequestSchema.properties.area);
   const nearbyWeekLabels = [t('format.thisWeek'), t('focus.nextWeek')];
 
   function submitFocus(): void {
     assignFocus.mutate(
-      { body: { studentIds, weekStart, area: namedSystem ?? text } },
+      { body: { studentIds, weekStart, area: namedSystem ?? area } },
       {
         onSuccess: () => {
           showToast(t('focus.assigned', { count: studentIds.length }));
@@ -47,8 +51,23 @@ function AssignFocusForm({ studentIds, onAssigned }: AssignFocusFormProps): Reac
   }
 
   return (
-    <>
-      <ChipGroup>
+    <Sheet
+      title={t('focus.assign')}
+      subtitle={t('focus.assignHint')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={assignFocus.error} />
+          <Button
+            label={t('focus.assignTo', { count: studentIds.length })}
+            disabled={!area.trim()}
+            isBusy={assignFocus.isPending}
+            onPress={handleSubmit(submitFocus)}
+          />
+        </>
+      }
+    >
+      <ChipGroup scrollable>
         {createRange(WEEK_OPTION_COUNT).map((index) => {
           const date = addDays(currentWeekStart, index * DAYS_PER_WEEK);
           return (
@@ -70,38 +89,19 @@ function AssignFocusForm({ studentIds, onAssigned }: AssignFocusFormProps): Reac
               role="radio"
               label={t(`systems.${system}`)}
               isSelected={system === namedSystem}
-              onPress={() => setText(t(`systems.${system}`))}
+              onPress={() => setValue('area', t(`systems.${system}`), { shouldValidate: true })}
             />
           ))}
         </ChipGroup>
       </Field>
-      <TextField
+      <FormTextField
+        control={control}
+        name="area"
+        limits={AssignFocusRequestSchema.properties.area}
         label={t('focus.area')}
         isLabelHidden
         placeholder={t('focus.customPlaceholder')}
-        value={text}
-        onChangeText={setText}
-        errorMessage={text.trim() ? textError : undefined}
       />
-      <ErrorNotice error={assignFocus.error} />
-      <Button
-        label={t('focus.assignTo', { count: studentIds.length })}
-        disabled={!!textError}
-        isBusy={assignFocus.isPending}
-        onPress={submitFocus}
-      />
-    </>
-  );
-}
-
-export function AssignFocusSheet({
-  onClose,
-  ...formProps
-}: AssignFocusFormProps & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={t('focus.assign')} subtitle={t('focus.assignHint')} onClose={onClose}>
-      <AssignFocusForm {...formProps} />
     </Sheet>
   );
 }

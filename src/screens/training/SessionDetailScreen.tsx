@@ -14,6 +14,8 @@ import {
   Column,
   Divider,
   Field,
+  getDisplayableData,
+  IconButton,
   ListCard,
   ListRow,
   QueryView,
@@ -29,8 +31,8 @@ import type { TrainingLog } from '@/outbox/logPreview';
 import { useTrainingLog } from '@/queries/trainingLogs';
 import { rollResultColors } from '@/theme';
 
+import { DeleteSessionButton } from './DeleteSessionButton';
 import { RejectionNotice } from './RejectionNotice';
-import { SessionActions } from './SessionActions';
 import { SessionFeedback } from './SessionFeedback';
 import { SessionStats } from './SessionStats';
 
@@ -118,11 +120,22 @@ function NotesCard({ log: { wentWell, struggledWith, notes } }: { log: TrainingL
   );
 }
 
-export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): ReactNode {
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SessionDetail'>): ReactNode {
   const { t } = useTranslation();
   const logQuery = useTrainingLog(route.params.logId);
+  const loadedLog = getDisplayableData(logQuery);
+  const editButton = loadedLog && !route.params.isReadOnly && (
+    <IconButton
+      icon="create-outline"
+      label={t('training.editSession')}
+      onPress={() => navigation.navigate('EditSession', { log: loadedLog })}
+    />
+  );
   return (
-    <Screen header={<StackHeader title={t('training.session')} />}>
+    <Screen header={<StackHeader title={t('training.session')} action={editButton} />}>
       <ScrollContent>
         <QueryView query={logQuery} skeleton={<CardSkeleton heights={[190, 180]} />}>
           {(log) => (
@@ -136,7 +149,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>): Re
                 <>
                   <SectionHeader title={t('feedback.title')} />
                   <SessionFeedback log={log} />
-                  <SessionActions log={log} />
+                  <DeleteSessionButton log={log} />
                 </>
               )}
             </>

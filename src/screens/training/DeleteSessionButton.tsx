@@ -9,7 +9,7 @@ import { useDeleteTrainingLog } from '@/outbox/logMutations';
 import type { TrainingLog } from '@/outbox/logPreview';
 import { showToast } from '@/stores/toast';
 
-export function SessionActions({ log }: { log: TrainingLog }): ReactNode {
+export function DeleteSessionButton({ log }: { log: TrainingLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -21,12 +21,6 @@ export function SessionActions({ log }: { log: TrainingLog }): ReactNode {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="create-outline"
-        label={t('training.editSession')}
-        onPress={() => navigation.navigate('EditSession', { log })}
-      />
       <Button
         variant="dangerText"
         label={t('training.deleteSession')}
