@@ -8,10 +8,7 @@ import { colors, radii, sizes, spacing } from '@/theme';
 
 import { Badge, Card, Column, RowContent, Text } from './ui';
 
-const STATUS_BADGES = {
-  present: { icon: 'checkmark', color: 'success' },
-  absent: { icon: 'close', color: 'danger' },
-} as const;
+const STATUS_COLORS = { present: 'success', absent: 'danger' } as const;
 
 export function AttendanceCard({ attendance }: { attendance: AttendanceResponse }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +28,9 @@ export function AttendanceCard({ attendance }: { attendance: AttendanceResponse 
         }
         title={name}
         subtitle={`${formatter.formatDate(date, 'weekdayShort')} · ${formatter.formatTime(startTime)}`}
-        trailing={<Badge {...STATUS_BADGES[status]} label={t(`attendance.statuses.${status}`)} />}
+        trailing={
+          <Badge color={STATUS_COLORS[status]} label={t(`attendance.statuses.${status}`)} />
+        }
       />
     </Card>
   );

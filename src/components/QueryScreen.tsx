@@ -9,6 +9,7 @@ interface QueryScreenProps<Data> {
   query: QueryState<Data>;
   /** The header of the loading, offline and error states. */
   fallbackHeader: ReactNode;
+  skeleton?: ReactNode;
   /** Renders the whole Screen. */
   children: (data: Data) => ReactNode;
 }
@@ -17,6 +18,7 @@ interface QueryScreenProps<Data> {
 export function QueryScreen<Data>({
   query,
   fallbackHeader,
+  skeleton = <CardSkeleton heights={[160, 220]} />,
   children,
 }: QueryScreenProps<Data>): ReactNode {
   const data = getDisplayableData(query);
@@ -26,7 +28,7 @@ export function QueryScreen<Data>({
   return (
     <Screen header={fallbackHeader}>
       <ScrollContent>
-        <QueryFallback query={query} skeleton={<CardSkeleton heights={[160, 220]} />} />
+        <QueryFallback query={query} skeleton={skeleton} />
       </ScrollContent>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useServices } from '@/services/ServicesContext';
 import { showToast } from '@/stores/toast';
 import { spacing } from '@/theme';
 
-import { Button, Card, Column, Row, Text } from './ui';
+import { Button, ButtonRow, Card, Text } from './ui';
 
 interface ShareableCodeCardProps {
   label: string;
@@ -43,25 +43,21 @@ export function ShareableCodeCard({
       <Text variant="secondary" color="muted" align="center">
         {hint}
       </Text>
-      <Row>
-        <Column flex>
-          <Button
-            size="small"
-            variant="secondary"
-            icon="copy-outline"
-            label={t('common.copy')}
-            onPress={copyCode}
-          />
-        </Column>
-        <Column flex>
-          <Button
-            size="small"
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={() => shareText(shareMessage)}
-          />
-        </Column>
-      </Row>
+      <ButtonRow>
+        <Button
+          size="small"
+          variant="secondary"
+          icon="copy-outline"
+          label={t('common.copy')}
+          onPress={copyCode}
+        />
+        <Button
+          size="small"
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => shareText(shareMessage)}
+        />
+      </ButtonRow>
     </Card>
   );
 }

@@ -46,7 +46,7 @@ function TabButton({ tab, isActive, unreadCount, onPress }: TabButtonProps): Rea
         color={isActive ? 'text' : 'muted'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
       >
         {label}
       </Text>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
   },
   iconSlot: { alignSelf: 'stretch', height: 32, alignItems: 'center', justifyContent: 'center' },
   badge: { position: 'absolute', top: -spacing.xs, left: '52%' },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse } from '@/api/generated';
-import { Button, EmptyState, ListCard, Row, SectionHeader } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, ListCard, SectionHeader } from '@/components/ui';
 import { useClassGames } from '@/queries/classGames';
 import { useMe } from '@/queries/me';
 
@@ -22,7 +22,7 @@ export function ClassGameActions({ classSession }: { classSession: ClassResponse
   useClassGames(classId);
   return (
     (hasGames || isCoach) && (
-      <Row wrap>
+      <ButtonRow>
         {hasGames && (
           <Button
             size="small"
@@ -41,7 +41,7 @@ export function ClassGameActions({ classSession }: { classSession: ClassResponse
             onPress={() => navigate('ClassGames', { classId })}
           />
         )}
-      </Row>
+      </ButtonRow>
     )
   );
 }

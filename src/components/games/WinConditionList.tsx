@@ -23,7 +23,7 @@ export function WinConditionList({
       {winConditions.map((winCondition, index) => (
         <Row key={index} gap="md" accessible>
           <View style={styles.number}>
-            <Text variant="bodyStrong" color="accent" align="center">
+            <Text variant="bodyStrong" color="accent" align="center" maxFontSizeMultiplier={1.1}>
               {index + 1}
             </Text>
           </View>

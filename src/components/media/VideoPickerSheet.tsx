@@ -1,8 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoSummary } from '@/api/generated';
-import { EmptyState, ListRow, ListSheet, SearchField, SelectionMark } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  ListSheet,
+  SearchField,
+  SelectionMark,
+} from '@/components/ui';
 import { useMe } from '@/queries/me';
 import { useVideos } from '@/queries/videos';
 
@@ -17,7 +25,7 @@ interface VideoPickerSheetProps {
   role?: 'checkbox' | 'radio';
   selectedIds: string[];
   onToggle: (video: VideoSummary) => void;
-  /** The confirm button, with its error. */
+  /** The confirm button, with its error. The default offers to add a video. */
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -27,15 +35,28 @@ export function VideoPickerSheet({
   role = 'checkbox',
   selectedIds,
   onToggle,
+  footer,
+  onClose,
   ...sheetProps
 }: VideoPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const videosQuery = useVideos({ coachId: useMe().id, search });
 
+  function openVideoEditor(): void {
+    onClose();
+    navigate('AddVideo');
+  }
+
+  const addVideoButton = (
+    <Button variant="secondary" icon="add" label={t('videoEditor.add')} onPress={openVideoEditor} />
+  );
   return (
     <ListSheet
       {...sheetProps}
+      footer={footer === undefined ? addVideoButton : footer}
+      onClose={onClose}
       query={videosQuery}
       controls={<SearchField label={t('video.search')} onSearch={setSearch} />}
       filter={search}

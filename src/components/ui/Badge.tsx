@@ -42,7 +42,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
   return (
     count > 0 && (
       <View style={[styles.count, style]}>
-        <Text variant="tabStrong" maxFontSizeMultiplier={1.3}>
+        <Text variant="tabStrong" maxFontSizeMultiplier={1.1}>
           {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
         </Text>
       </View>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+
+const MIN_PAIRED_FIELD_WIDTH = 156;
 
 export interface FieldProps {
   label: string;
@@ -45,10 +47,12 @@ export function Field({
 
 /** Two fields side by side, stacked when the screen is too narrow. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const itemStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PAIRED_FIELD_WIDTH * fontScale };
   return (
     <Row wrap gap="md" align="flex-start">
-      <Column style={styles.pairItem}>{children[0]}</Column>
-      <Column style={styles.pairItem}>{children[1]}</Column>
+      <Column style={itemStyle}>{children[0]}</Column>
+      <Column style={itemStyle}>{children[1]}</Column>
     </Row>
   );
 }
@@ -68,8 +72,4 @@ export const fieldStyles = StyleSheet.create({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-});
-
-const styles = StyleSheet.create({
-  pairItem: { flexGrow: 1, flexShrink: 1, flexBasis: 156 },
 });

@@ -1,14 +1,33 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useHasDelayElapsed } from '@/hooks/useHasDelayElapsed';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { ListQueryState } from '@/queries/types';
-import { spacing, type SpacingName } from '@/theme';
+import { colors, spacing, type SpacingName } from '@/theme';
 
 import { handleEndReached, LoadMoreButton } from './LoadMoreButton';
 import { getDisplayableData, QueryFallback, StaleDataNotice } from './QueryView';
 import { useContentPadding } from './ScrollContent';
+
+const SLOW_SEARCH_DELAY_MS = 600;
+
+/** Shown above the results of the previous search while the next one is slow to arrive. */
+function SlowSearchIndicator(): ReactNode {
+  const { t } = useTranslation();
+  const isSlow = useHasDelayElapsed(SLOW_SEARCH_DELAY_MS);
+  return (
+    isSlow && (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={styles.indicator}
+      />
+    )
+  );
+}
 
 export interface QueryListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -69,6 +88,7 @@ export function QueryList<Item extends { id: string }>({
         <View style={!!(header || query.error) && styles.item}>
           {header}
           {items && <StaleDataNotice query={query} />}
+          {items && query.isPlaceholderData && <SlowSearchIndicator />}
         </View>
       }
       ListEmptyComponent={<View>{renderEmptyList()}</View>}
@@ -95,5 +115,6 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   item: { gap: spacing.md, paddingBottom: spacing.md },
+  indicator: { padding: spacing.sm },
   footer: { gap: spacing.md, paddingTop: spacing.md },
 });

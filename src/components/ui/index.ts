@@ -3,6 +3,7 @@ export * from './ActionSheet';
 export * from './Badge';
 export * from './BarChart';
 export * from './Button';
+export * from './ButtonRow';
 export * from './Card';
 export * from './Chip';
 export * from './ChoiceCard';

@@ -122,6 +122,7 @@ export const home = {
     keepStreak: 'Keep your streak going today',
     startStreak: 'Start a streak today',
     trainedToday: 'Trained twice today? Add another',
+    unknown: 'It takes under a minute',
   },
   openProgress: 'Opens your progress',
   readyToTrain: 'Ready to roll, {{name}}?',

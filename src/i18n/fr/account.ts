@@ -86,7 +86,7 @@ export const gymSettings = {
   noTimeZoneMessage: 'Essayez le nom anglais de votre pays ou de la grande ville la plus proche.',
   row: 'Nom et fuseau horaire',
   saved: 'Club enregistré',
-  searchTimeZones: 'Rechercher une ville ou un pays',
+  searchTimeZones: 'Ville ou pays',
   section: 'Votre club',
   timeZone: 'Fuseau horaire',
   timeZoneHint: 'Les cours gardent leur heure : un cours à {{time}} reste à {{time}}.',

@@ -123,6 +123,7 @@ export const home = {
     keepStreak: 'Prolongez votre série aujourd’hui',
     startStreak: 'Lancez une série aujourd’hui',
     trainedToday: 'Une autre séance aujourd’hui? Ajoutez-la',
+    unknown: 'En moins d’une minute',
   },
   openProgress: 'Ouvre votre progression',
   readyToTrain: 'On roule, {{name}}?',

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VideoSummary } from '@/api/generated';
 import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
 import { VideoUploadList } from '@/components/media/VideoUploadList';
-import { Button, Notice, SelectField } from '@/components/ui';
+import { Notice, SelectField } from '@/components/ui';
 
 interface DrillVideoFieldProps {
   video: VideoSummary | null;
@@ -19,17 +18,11 @@ export function DrillVideoField({
   onChange,
 }: DrillVideoFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function chooseVideo(chosenVideo: VideoSummary): void {
     setIsSheetOpen(false);
     onChange(chosenVideo);
-  }
-
-  function openVideoEditor(): void {
-    setIsSheetOpen(false);
-    navigate('AddVideo');
   }
 
   return (
@@ -53,14 +46,6 @@ export function DrillVideoField({
           selectedIds={video ? [video.id] : []}
           onToggle={chooseVideo}
           onClose={() => setIsSheetOpen(false)}
-          footer={
-            <Button
-              variant="secondary"
-              icon="add"
-              label={t('videoEditor.add')}
-              onPress={openVideoEditor}
-            />
-          }
         />
       )}
     </>

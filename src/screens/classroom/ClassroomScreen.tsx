@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { CoachPickerResponse } from '@/api/generated';
+import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
+import { VideoPageSkeleton } from '@/components/media/VideoPageSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { TabHeader } from '@/components/TabHeader';
 import type { ScreenProps } from '@/navigation/types';
@@ -36,7 +38,16 @@ function SelectedClassroom({ picker }: { picker: CoachPickerResponse }): ReactNo
 
 export function ClassroomTabScreen(): ReactNode {
   return (
-    <QueryScreen query={useClassrooms()} fallbackHeader={<TabHeader />}>
+    <QueryScreen
+      query={useClassrooms()}
+      fallbackHeader={<TabHeader />}
+      skeleton={
+        <>
+          <VideoPageSkeleton />
+          <VideoListSkeleton rowCount={4} />
+        </>
+      }
+    >
       {(picker) => <SelectedClassroom picker={picker} />}
     </QueryScreen>
   );

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { VideoSummary } from '@/api/generated';
 import { getAudienceLabel } from '@/components/media/videoLabels';
@@ -12,6 +11,7 @@ import { ReorderableRow } from '@/components/ReorderableRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { Button, EmptyState, ErrorNotice, ListCardRow, QueryList } from '@/components/ui';
+import { useUnscaledWidth } from '@/hooks/useUnscaledWidth';
 import type { ScreenProps } from '@/navigation/types';
 import { useClassroom, useClassroomItems, useSaveClassroomItem } from '@/queries/classrooms';
 import { useMe } from '@/queries/me';
@@ -19,7 +19,7 @@ import { showToast } from '@/stores/toast';
 
 import { ItemMenu } from './ItemMenu';
 
-const MIN_WIDTH_FOR_THUMBNAILS = 360;
+const MIN_WIDTH_FOR_THUMBNAILS = 385;
 
 export function EditClassroomTabScreen({
   navigation,
@@ -27,7 +27,7 @@ export function EditClassroomTabScreen({
 }: ScreenProps<'EditClassroomTab'>): ReactNode {
   const { t } = useTranslation();
   const { tabId } = route.params;
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_THUMBNAILS;
+  const hasThumbnails = useUnscaledWidth() >= MIN_WIDTH_FOR_THUMBNAILS;
   const coachId = useMe().id;
   const tabs = useClassroom(coachId).data?.tabs ?? [];
   const itemsQuery = useClassroomItems(coachId, { tabId });
@@ -56,7 +56,7 @@ export function EditClassroomTabScreen({
     return (
       <ListCardRow isFirst={index === 0} isLast={index === videoIds.length - 1}>
         <ReorderableRow
-          leading={isWide && <VideoThumbnail video={video} size="small" />}
+          leading={hasThumbnails && <VideoThumbnail video={video} size="small" />}
           title={video.title}
           subtitle={`${t(`video.kinds.${video.kind}`)} · ${getAudienceLabel(t, video)}`}
           index={index}
@@ -116,6 +116,7 @@ export function EditClassroomTabScreen({
           subtitle={t('classroomEditor.addFromLibraryHint')}
           selectedIds={videoIds}
           onToggle={addVideo}
+          footer={null}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -9,12 +9,15 @@ import { useMe } from '@/queries/me';
 import { useProgress } from '@/queries/progress';
 import { sessionDraft } from '@/stores/sessionDraft';
 
-function usePrompt(): 'draft' | 'trainedToday' | 'keepStreak' | 'startStreak' {
+function usePrompt(): 'draft' | 'unknown' | 'trainedToday' | 'keepStreak' | 'startStreak' {
   const today = useToday();
-  const logDates = useProgress().data?.logDates ?? [];
+  const logDates = useProgress().data?.logDates;
   const hasDraft = sessionDraft.useHasValue(useMe().id);
   if (hasDraft) {
     return 'draft';
+  }
+  if (!logDates) {
+    return 'unknown';
   }
   if (logDates.includes(today)) {
     return 'trainedToday';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, CountBadge, Icon, type IconName, Row, Text } from '@/components/ui';
+import { useUnscaledWidth } from '@/hooks/useUnscaledWidth';
 import { spacing } from '@/theme';
 
 const MIN_WIDTH_FOR_FOUR_COLUMNS = 370;
@@ -15,8 +16,7 @@ export interface Shortcut {
 
 /** Four tiles to a row, or two where the screen is narrow or the text is large. */
 export function ShortcutGrid({ shortcuts }: { shortcuts: Shortcut[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasFourColumns = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS;
+  const hasFourColumns = useUnscaledWidth() >= MIN_WIDTH_FOR_FOUR_COLUMNS;
   return (
     <Row wrap align="stretch">
       {shortcuts.map(({ icon, label, badgeCount = 0, onPress }) => (

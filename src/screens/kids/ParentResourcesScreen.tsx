@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { VideoSummary } from '@/api/generated';
 import { VideoListSkeleton } from '@/components/media/VideoListSkeleton';
 import { VideoThumbnail } from '@/components/media/VideoThumbnail';
+import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { ReorderableRow } from '@/components/ReorderableRow';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { moveItem } from '@/lib/arrays';
+import { useUnscaledWidth } from '@/hooks/useUnscaledWidth';
 import type { ScreenProps } from '@/navigation/types';
 import { useParentResources, useReplaceParentResources } from '@/queries/parentResources';
 import { showToast } from '@/stores/toast';
@@ -39,8 +40,7 @@ export function ParentResourcesScreen({ navigation }: ScreenProps<'ParentResourc
   const replaceResources = useReplaceParentResources();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [menuVideo, setMenuVideo] = useState<VideoSummary | null>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const hasThumbnails = width / fontScale >= MIN_WIDTH_FOR_THUMBNAILS;
+  const hasThumbnails = useUnscaledWidth() >= MIN_WIDTH_FOR_THUMBNAILS;
   const videos = getDisplayableData(resourcesQuery);
   const videoIds = videos?.map(({ id }) => id) ?? [];
 
@@ -110,6 +110,7 @@ export function ParentResourcesScreen({ navigation }: ScreenProps<'ParentResourc
       }
     >
       <ScrollContent>
+        <VideoUploadList />
         <QueryView query={resourcesQuery} skeleton={<VideoListSkeleton rowCount={3} />}>
           {renderVideos}
         </QueryView>

@@ -23,6 +23,7 @@ export function ResourcePickerSheet({
   const replaceResources = useReplaceParentResources();
   const [videoIds, setVideoIds] = useState(savedVideoIds);
   const isOverLimit = videoIds.length > MAX_VIDEO_COUNT;
+  const hasNothingToSave = videoIds.length === 0 && savedVideoIds.length === 0;
 
   function handleSaved(): void {
     showToast(t('parentResources.saved'));
@@ -35,23 +36,25 @@ export function ResourcePickerSheet({
       selectedIds={videoIds}
       onToggle={(video) => setVideoIds((currentIds) => toggleItem(currentIds, video.id))}
       footer={
-        <>
-          {isOverLimit && (
-            <Notice
-              tone="warning"
-              message={t('parentResources.tooMany', { maxCount: MAX_VIDEO_COUNT })}
+        hasNothingToSave ? undefined : (
+          <>
+            {isOverLimit && (
+              <Notice
+                tone="warning"
+                message={t('parentResources.tooMany', { maxCount: MAX_VIDEO_COUNT })}
+              />
+            )}
+            <ErrorNotice error={replaceResources.error} />
+            <Button
+              label={`${t('common.save')} · ${t('parentResources.count', { count: videoIds.length })}`}
+              disabled={isOverLimit}
+              isBusy={replaceResources.isPending}
+              onPress={() =>
+                replaceResources.mutate({ body: { videoIds } }, { onSuccess: handleSaved })
+              }
             />
-          )}
-          <ErrorNotice error={replaceResources.error} />
-          <Button
-            label={`${t('common.save')} · ${t('parentResources.count', { count: videoIds.length })}`}
-            disabled={isOverLimit}
-            isBusy={replaceResources.isPending}
-            onPress={() =>
-              replaceResources.mutate({ body: { videoIds } }, { onSuccess: handleSaved })
-            }
-          />
-        </>
+          </>
+        )
       }
       onClose={onClose}
     />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,7 @@ import { getAudienceLabel } from '@/components/media/videoLabels';
 import { VideoPickerSheet } from '@/components/media/VideoPickerSheet';
 import { VideoUploadList } from '@/components/media/VideoUploadList';
 import { ReorderableRow } from '@/components/ReorderableRow';
-import { Button, Field, ListCard, Row } from '@/components/ui';
+import { Button, ButtonRow, Field, ListCard } from '@/components/ui';
 import { moveItem } from '@/lib/arrays';
 
 import { createStep, type StepValues } from './formValues';
@@ -20,15 +19,9 @@ interface AddVideosSheetProps {
 
 function AddVideosSheet({ onAdd, onClose }: AddVideosSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const [videos, setVideos] = useState<VideoSummary[]>([]);
   const selectedIds = videos.map((video) => video.id);
   const count = videos.length;
-
-  function openVideoEditor(): void {
-    onClose();
-    navigate('AddVideo');
-  }
 
   return (
     <VideoPickerSheet
@@ -46,14 +39,7 @@ function AddVideosSheet({ onAdd, onClose }: AddVideosSheetProps): ReactNode {
       footer={
         count > 0 ? (
           <Button label={t('pathEditor.addSteps', { count })} onPress={() => onAdd(videos)} />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="add"
-            label={t('videoEditor.add')}
-            onPress={openVideoEditor}
-          />
-        )
+        ) : undefined
       }
     />
   );
@@ -111,7 +97,7 @@ export function StepsEditor({ steps, errorMessage, onChange }: StepsEditorProps)
         </ListCard>
       )}
       <VideoUploadList />
-      <Row wrap>
+      <ButtonRow>
         <Button
           size="small"
           variant="secondary"
@@ -126,7 +112,7 @@ export function StepsEditor({ steps, errorMessage, onChange }: StepsEditorProps)
           label={t('pathEditor.addWrittenStep')}
           onPress={() => setEditedStep(createStep(null))}
         />
-      </Row>
+      </ButtonRow>
       {isAddingVideos && (
         <AddVideosSheet
           onAdd={(videos) => applySteps([...steps, ...videos.map(createStep)])}

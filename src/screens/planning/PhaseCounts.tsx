@@ -13,13 +13,13 @@ export function PhaseCounts({ settings }: { settings: PlanSettings }): ReactNode
   const countsQuery = usePhaseCounts(settings);
   const counts = getDisplayableData(countsQuery);
   return (
-    <Row wrap gap="xs" aria-busy={countsQuery.isLoading}>
+    <Row gap="xs" aria-busy={countsQuery.isLoading}>
       {Object.values(GamePhase).map((phase) => (
         <Column key={phase} accessible align="center" style={styles.count}>
           <Text variant="heading" color={gamePhaseColors[phase]}>
             {counts?.[phase] ?? '–'}
           </Text>
-          <Text variant="secondary" color="muted">
+          <Text variant="secondary" color="muted" numberOfLines={1} adjustsFontSizeToFit>
             {t(`phases.${phase}`)}
           </Text>
         </Column>
@@ -28,4 +28,4 @@ export function PhaseCounts({ settings }: { settings: PlanSettings }): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ count: { flexGrow: 1 } });
+const styles = StyleSheet.create({ count: { flexGrow: 1, flexShrink: 1 } });

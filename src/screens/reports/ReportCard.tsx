@@ -6,7 +6,17 @@ import { Avatar } from '@/components/Avatar';
 import { AssistantMark } from '@/components/feedback/AssistantMark';
 import { ModelText } from '@/components/feedback/ModelText';
 import { InlineClip } from '@/components/player/InlineVideo';
-import { Badge, Button, Card, Column, Divider, Row, RowContent, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  Column,
+  Divider,
+  Row,
+  RowContent,
+  Text,
+} from '@/components/ui';
 import { useNow } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { fetchReportStream } from '@/queries/reports';
@@ -66,24 +76,20 @@ export function ReportCard({ report, onResolve }: ReportCardProps): ReactNode {
         </Text>
         {note ? <Text variant="secondary">{note}</Text> : null}
       </Column>
-      <Row>
-        <Column flex>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t('reportQueue.dismiss.action')}
-            onPress={() => onResolve('dismiss')}
-          />
-        </Column>
-        <Column flex>
-          <Button
-            size="small"
-            variant="danger"
-            label={t('reportQueue.remove.action')}
-            onPress={() => onResolve('remove')}
-          />
-        </Column>
-      </Row>
+      <ButtonRow>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('reportQueue.dismiss.action')}
+          onPress={() => onResolve('dismiss')}
+        />
+        <Button
+          size="small"
+          variant="danger"
+          label={t('reportQueue.remove.action')}
+          onPress={() => onResolve('remove')}
+        />
+      </ButtonRow>
     </Card>
   );
 }

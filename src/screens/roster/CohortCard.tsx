@@ -3,7 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CohortResponse } from '@/api/generated';
-import { Button, Card, ErrorNotice, IconButton, IconTile, Row, RowContent } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  ErrorNotice,
+  IconButton,
+  IconTile,
+  RowContent,
+} from '@/components/ui';
 import { useLoadCohortMembers } from '@/queries/cohorts';
 
 interface CohortCardProps {
@@ -31,7 +39,7 @@ export function CohortCard({ cohort, onSelectAll }: CohortCardProps): ReactNode 
         }
       />
       {count > 0 && (
-        <Row wrap>
+        <ButtonRow>
           <Button
             size="small"
             icon="checkmark-done"
@@ -51,7 +59,7 @@ export function CohortCard({ cohort, onSelectAll }: CohortCardProps): ReactNode 
               })
             }
           />
-        </Row>
+        </ButtonRow>
       )}
       <ErrorNotice error={loadMembers.error} />
     </Card>

@@ -5,7 +5,7 @@ import type { StudentDetailResponse } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Belt } from '@/components/Belt';
 import { StudentSignals } from '@/components/StudentSignals';
-import { Button, Card, Column, Divider, Row, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Column, Divider, Row, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { toIsoDate } from '@/lib/dates';
 
@@ -49,19 +49,15 @@ export function StudentIdentityCard({
         <Divider />
       )}
       <StudentSignals student={student} />
-      <Row>
-        <Column flex>
-          <Button size="small" label={t('focus.assign')} onPress={() => setOpenSheet('focus')} />
-        </Column>
-        <Column flex>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t('roster.setRank')}
-            onPress={() => setOpenSheet('rank')}
-          />
-        </Column>
-      </Row>
+      <ButtonRow>
+        <Button size="small" label={t('focus.assign')} onPress={() => setOpenSheet('focus')} />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('roster.setRank')}
+          onPress={() => setOpenSheet('rank')}
+        />
+      </ButtonRow>
       {openSheet === 'focus' && (
         <AssignFocusSheet studentIds={[student.id]} onAssigned={closeSheet} onClose={closeSheet} />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ClassRosterResponse } from '@/api/generated';
 import { ClassGameActions } from '@/components/games/ClassGameList';
-import { Button, EmptyState, ErrorNotice, FadeIn, Row } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, ErrorNotice, FadeIn } from '@/components/ui';
 import { useGymToday } from '@/hooks/useGymToday';
 import { useMarkAttendance } from '@/queries/attendance';
 import { spacing } from '@/theme';
@@ -33,7 +33,7 @@ function AttendanceActions({ roster }: RosterToolsProps): ReactNode {
 
   return (
     <>
-      <Row wrap style={styles.actions}>
+      <ButtonRow>
         {unmarkedIds.length > 0 && (
           <Button
             size="small"
@@ -50,7 +50,7 @@ function AttendanceActions({ roster }: RosterToolsProps): ReactNode {
           label={t('dayRoster.addWalkIn')}
           onPress={() => setIsAddingWalkIn(true)}
         />
-      </Row>
+      </ButtonRow>
       <ErrorNotice error={markAttendance.error} />
       {isAddingWalkIn && <WalkInSheet roster={roster} onClose={() => setIsAddingWalkIn(false)} />}
     </>
@@ -79,6 +79,5 @@ export function RosterTools({ roster }: RosterToolsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: spacing.md },
-  actions: { rowGap: spacing.none },
+  tools: { gap: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseApiError } from '@/api/ApiError';
 import { EndedAccess } from '@/components/EndedAccess';
+import { VideoPageSkeleton } from '@/components/media/VideoPageSkeleton';
 import { isPlayable, UnplayableVideo } from '@/components/player/UnplayableVideo';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
@@ -30,7 +31,11 @@ export function VideoScreen({ route }: ScreenProps<'Video'>): ReactNode {
     );
   }
   return (
-    <QueryScreen query={videoQuery} fallbackHeader={fallbackHeader}>
+    <QueryScreen
+      query={videoQuery}
+      fallbackHeader={fallbackHeader}
+      skeleton={<VideoPageSkeleton />}
+    >
       {(video) => (
         <Screen
           header={
