@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { OutboxContext, useOutboxEntries } from '@/outbox/OutboxContext';
-import { spacing } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 import { Notice } from './ui';
 
@@ -34,5 +34,11 @@ export function OfflineBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  // Opaque, because the Classroom draws its cover behind the banner.
+  banner: {
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.page,
+  },
 });

@@ -20,6 +20,7 @@ export function PostList(listProps: PostListProps): ReactNode {
   return (
     <>
       <QueryList
+        compact
         {...listProps}
         skeleton={<CardSkeleton heights={[150, 260]} />}
         renderItem={(post) => (

@@ -13,12 +13,13 @@ interface ClassroomCoverProps {
 /** Cover art that fills its parent, and darkens towards the bottom to carry a title. */
 export function ClassroomCover({ classroom }: ClassroomCoverProps): ReactNode {
   const { coach, coverId, coverUrl } = classroom;
+  const artwork = <MatArtwork hue={deriveHue(coach.id)} />;
   return (
     <>
       {coverId && coverUrl ? (
-        <MediaImage mediaId={coverId} url={coverUrl} />
+        <MediaImage mediaId={coverId} url={coverUrl} fallback={artwork} />
       ) : (
-        <MatArtwork hue={deriveHue(coach.id)} />
+        artwork
       )}
       <GradientFill name="coverFade" />
     </>

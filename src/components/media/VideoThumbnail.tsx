@@ -25,10 +25,16 @@ interface PosterProps {
 
 /** A video's poster, filling its parent. */
 export function Poster({ id, media, contentFit }: PosterProps): ReactNode {
+  const artwork = <MatArtwork hue={deriveHue(id)} />;
   return media?.imageUrl ? (
-    <MediaImage mediaId={media.id} url={media.imageUrl} contentFit={contentFit} />
+    <MediaImage
+      mediaId={media.id}
+      url={media.imageUrl}
+      contentFit={contentFit}
+      fallback={artwork}
+    />
   ) : (
-    <MatArtwork hue={deriveHue(id)} />
+    artwork
   );
 }
 

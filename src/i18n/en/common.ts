@@ -60,7 +60,7 @@ export const validation = {
 };
 
 export const sync = {
-  offline: 'You’re offline. Showing what’s saved on this phone.',
+  offline: 'You’re offline. Some actions need a connection.',
   offlineWithPending_one: 'You’re offline. {{count}} entry will sync when you reconnect.',
   offlineWithPending_other: 'You’re offline. {{count}} entries will sync when you reconnect.',
   pending: 'Pending',

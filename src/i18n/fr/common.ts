@@ -61,7 +61,7 @@ export const validation = {
 };
 
 export const sync = {
-  offline: 'Vous êtes hors ligne. Voici ce qui est enregistré sur ce téléphone.',
+  offline: 'Hors ligne. Certaines actions devront attendre.',
   offlineWithPending_one:
     'Vous êtes hors ligne. {{count}} entrée sera synchronisée à la reconnexion.',
   offlineWithPending_other:

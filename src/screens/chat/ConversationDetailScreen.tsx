@@ -60,6 +60,7 @@ function GroupDetail({ group }: { group: ConversationResponse }): ReactNode {
   return (
     <>
       <QueryList
+        compact
         query={participantsQuery}
         header={
           <>

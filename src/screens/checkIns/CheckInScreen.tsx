@@ -53,6 +53,7 @@ export function CheckInScreen(): ReactNode {
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen header={<StackHeader title={t('checkIns.title')} />}>
         <QueryList
+          compact
           query={checkInsQuery}
           header={
             <>

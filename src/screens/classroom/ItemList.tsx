@@ -52,6 +52,7 @@ export function ItemList({ classroom, tabId, header }: ItemListProps): ReactNode
 
   return (
     <QueryList
+      compact
       query={itemsQuery}
       renderItem={(video) => <VideoRow video={video} />}
       skeleton={<VideoListSkeleton />}

@@ -19,6 +19,7 @@ export function FocusScreen({ route }: ScreenProps<'Focus'>): ReactNode {
   return (
     <Screen header={<StackHeader title={t('feedback.focusTitle')} />}>
       <QueryList
+        compact
         query={materialsQuery}
         header={
           <Cover

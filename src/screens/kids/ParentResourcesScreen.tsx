@@ -19,8 +19,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { moveItem } from '@/lib/arrays';
 import { useUnscaledWidth } from '@/hooks/useUnscaledWidth';
+import { moveItem } from '@/lib/arrays';
 import type { ScreenProps } from '@/navigation/types';
 import { useParentResources, useReplaceParentResources } from '@/queries/parentResources';
 import { showToast } from '@/stores/toast';

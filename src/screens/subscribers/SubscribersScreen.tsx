@@ -100,7 +100,7 @@ export function SubscribersScreen(): ReactNode {
         )}
         header={
           <>
-            <AccessRequests onAccept={openGrantSheet} />
+            {subscribersQuery.data && <AccessRequests onAccept={openGrantSheet} />}
             <SearchField label={t('subscribers.search')} onSearch={setSearch} />
           </>
         }
