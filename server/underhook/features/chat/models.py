@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from underhook.core.clock import get_utc_now
@@ -25,6 +25,8 @@ class Conversation(Base):
         CheckConstraint("first_user_id < second_user_id", name="ordered_pair"),
         CheckConstraint("(first_user_id IS NULL) = (second_user_id IS NULL)", name="whole_pair"),
         UniqueConstraint("first_user_id", "second_user_id", "gym_id"),
+        # The inbox looks up each of a user's conversations, which is faster here than in a B-tree.
+        Index(None, "id", postgresql_using="hash"),
     )
 
     id: Mapped[UuidPrimaryKey]
