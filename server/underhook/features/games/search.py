@@ -1,4 +1,4 @@
-"""Word-prefix search on a tsvector, whose GIN index needs no PostgreSQL extension.
+"""Word-prefix search on a tsvector with a GIN index.
 
 Tokens are built here instead of by `to_tsvector`, so that `normalize_search_text` applies.
 """
