@@ -3,10 +3,10 @@ import { type CatalogScreen, fillKey, tapKey, tapName } from '../support/screenC
 const openClassroom = tapKey('tabs.classroom', 'tab');
 const openPicker = [openClassroom, tapKey('classroom.switchCoach')];
 const openDirectory = [...openPicker, tapKey('classroom.findCoaches')];
-const openGuardTab = [openClassroom, tapName(/^Guard$/, 'tab')];
+const openGuardTab = [openClassroom, tapName(/^Guard/, 'tab')];
 const openSeminar = [...openGuardTab, tapName(/^Half guard from zero/)];
 const openEditor = [openClassroom, tapKey('classroomEditor.title')];
-const openTabEditor = [...openEditor, tapName(/^Guard$/), tapKey('classroomEditor.arrangeVideos')];
+const openTabEditor = [...openEditor, tapName(/^Guard/), tapKey('classroomEditor.arrangeVideos')];
 const openSubscribers = [openClassroom, tapKey('subscribers.title')];
 
 const seededStudent = { account: 'student', needsSeedData: true } as const;

@@ -36,7 +36,7 @@ export const screens: CatalogScreen[] = [
     name: 'DayClasses',
     account: 'student',
     needsSeedData: true,
-    steps: [tapKey('notifications.title'), tapName(/Fundamentals (is cancelled|est annulé)/)],
+    steps: [tapKey('notifications.title'), tapName(/Fundamentals .*(is cancelled|est annulé)/)],
   },
   { name: 'Schedule', account: 'coach', steps: [openSchedule] },
   {

@@ -103,7 +103,11 @@ async function saveStableScreenshot(app: AppDriver, filePath: string) {
   }).toPass({ intervals: [200] });
 }
 
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+test.afterEach(async ({ page }) => {
+  // Unload the app first, because removing a route releases the requests that it stalled.
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
 
 for (const [variantName, { open, options }] of Object.entries(VARIANTS)) {
   test.describe(variantName, () => {

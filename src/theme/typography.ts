@@ -38,6 +38,7 @@ export const typography = {
   tabStrong: { ...semiBold, fontSize: 11, lineHeight: 14 },
   wordmark: { ...condensed, fontSize: 44, lineHeight: 58, letterSpacing: 1.5 },
   cover: { ...condensed, fontSize: 34, lineHeight: 44, letterSpacing: 0.5 },
+  coverSmall: { ...condensed, fontSize: 24, lineHeight: 32, letterSpacing: 0.4 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

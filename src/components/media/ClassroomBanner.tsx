@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClassroomSummary } from '@/api/generated';
-import { Text } from '@/components/ui';
+import { CoverTitle } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
 import { ClassroomCover } from './ClassroomCover';
@@ -16,9 +16,7 @@ export function ClassroomBanner({ classroom }: ClassroomBannerProps): ReactNode 
   return (
     <View style={styles.banner}>
       <ClassroomCover classroom={classroom} />
-      <Text variant="cover" numberOfLines={2}>
-        {classroom.title}
-      </Text>
+      <CoverTitle title={classroom.title} />
     </View>
   );
 }

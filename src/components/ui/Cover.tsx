@@ -6,7 +6,25 @@ import { radii, spacing } from '@/theme';
 import { GradientFill } from './GradientFill';
 import { Column, Row } from './Layout';
 import { MatArtwork } from './MatArtwork';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
+
+const MAX_LARGE_TITLE_LENGTH = 18;
+
+/** The title on a cover. A long one is set smaller. */
+export function CoverTitle({
+  title,
+  role,
+}: {
+  title: string;
+  role?: TextProps['role'];
+}): ReactNode {
+  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'coverSmall' : 'cover';
+  return (
+    <Text role={role} variant={variant} maxFontSizeMultiplier={1.15}>
+      {title}
+    </Text>
+  );
+}
 
 interface CoverProps {
   hue?: number;
@@ -22,24 +40,17 @@ interface CoverProps {
 /** A title on mat artwork. */
 export function Cover({ hue, label, title, compact, accessory }: CoverProps): ReactNode {
   return (
-    <Row align="flex-start" style={[styles.cover, compact && styles.compact]}>
+    <Column justify="flex-end" style={[styles.cover, compact && styles.compact]}>
       <MatArtwork hue={hue} />
       <GradientFill name="videoScrim" />
-      <Column flex style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
+      <Row align="flex-end">
+        <Text flex variant="label" numberOfLines={2}>
           {label}
         </Text>
-        <Text
-          role={compact ? undefined : 'heading'}
-          variant="cover"
-          numberOfLines={compact ? 2 : undefined}
-          adjustsFontSizeToFit={compact}
-        >
-          {title}
-        </Text>
-      </Column>
-      {accessory}
-    </Row>
+        {accessory}
+      </Row>
+      <CoverTitle role={compact ? undefined : 'heading'} title={title} />
+    </Column>
   );
 }
 
@@ -57,5 +68,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
   },
-  texts: { alignSelf: 'flex-end' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { KindTotal } from '@/api/generated';
-import { Column, Text } from '@/components/ui';
+import { Column, CoverTitle, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { sumBy } from '@/lib/arrays';
 import { roundToMinutes } from '@/lib/timecodes';
@@ -20,9 +20,7 @@ export function ClassroomTitle({ title, totals }: ClassroomTitleProps): ReactNod
   const durationSec = sumBy(totals, (total) => total.durationSec);
   return (
     <Column style={styles.container}>
-      <Text role="heading" variant="cover">
-        {title}
-      </Text>
+      <CoverTitle role="heading" title={title} />
       {itemCount > 0 && (
         <Text variant="secondary" color="muted">
           {t('classroom.lessonCount', { count: itemCount })}

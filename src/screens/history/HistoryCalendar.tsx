@@ -30,6 +30,7 @@ export function HistoryCalendar(): ReactNode {
 
   return (
     <QueryList
+      compact
       query={logsQuery}
       header={
         <>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoachClassRow } from '@/components/classes/CoachClassRow';
+import { EmptySchedule } from '@/components/classes/EmptySchedule';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { Chevron, EmptyState, ListSkeleton, QueryView, SectionHeader } from '@/components/ui';
 import { useGymToday } from '@/hooks/useGymToday';
@@ -11,20 +12,9 @@ import { useClassSeries } from '@/queries/classSeries';
 
 function NoClassesToday(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isTimetableEmpty = useClassSeries().data?.length === 0;
   return isTimetableEmpty ? (
-    <EmptyState
-      compact
-      icon="calendar-outline"
-      title={t('schedule.emptyTitle')}
-      message={t('schedule.emptyMessage')}
-      action={{
-        icon: 'add',
-        label: t('schedule.addClass'),
-        onPress: () => navigation.navigate('AddClass'),
-      }}
-    />
+    <EmptySchedule compact />
   ) : (
     <EmptyState
       compact

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClassResponse } from '@/api/generated';
 import { CoachClassRow } from '@/components/classes/CoachClassRow';
+import { EmptySchedule } from '@/components/classes/EmptySchedule';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { TimetableWarning } from '@/components/classes/TimetableWarning';
 import { WeekPager } from '@/components/classes/WeekPager';
@@ -26,7 +27,6 @@ import { usePrefetchNextWeek, useWeekClasses } from '@/queries/classes';
 import { useClassSeries } from '@/queries/classSeries';
 
 import { EditClassButton, EditClassSheet } from './EditClassSheet';
-import { EmptySchedule } from './EmptySchedule';
 import { WeekGrid, WeekGridHeader } from './WeekGrid';
 
 interface DayClassesProps {

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SeriesResponse } from '@/api/generated';
+import { EmptySchedule } from '@/components/classes/EmptySchedule';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -12,7 +13,6 @@ import { SERIES_WEEK_COUNT } from '@/lib/classes';
 import { useClassSeries, useExtendSeries } from '@/queries/classSeries';
 import { showToast } from '@/stores/toast';
 
-import { EmptySchedule } from './EmptySchedule';
 import { EndSeriesSheet } from './EndSeriesSheet';
 import { SeriesRow } from './SeriesRow';
 

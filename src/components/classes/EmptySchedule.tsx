@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
 
-export function EmptySchedule(): ReactNode {
+export function EmptySchedule({ compact }: { compact?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
+      compact={compact}
       icon="calendar"
       title={t('schedule.emptyTitle')}
       message={t('schedule.emptyMessage')}
