@@ -41,3 +41,13 @@ test('a failed page is not requested again without a tap', async () => {
 
   expect(request).not.toHaveBeenCalled();
 });
+
+test('a late layout event from a removed row is ignored', async () => {
+  await openGamePicker(buildPage(['Game 0', 'Game 1']));
+  const { onLayout } = screen.UNSAFE_getAllByProps({ index: 1 }).at(-1).props;
+  respondTo('GET /games', buildPage(['Game 0']));
+  await pressControl('Mount', 'radio');
+  await advanceTime();
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
+});

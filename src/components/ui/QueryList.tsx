@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { ListQueryState } from '@/queries/types';
 import { colors, spacing, type SpacingName } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { handleEndReached, LoadMoreButton } from './LoadMoreButton';
 import { getDisplayableData, QueryFallback, StaleDataNotice } from './QueryView';
 import { useContentPadding } from './ScrollContent';
@@ -78,6 +79,7 @@ export function QueryList<Item extends { id: string }>({
   return (
     <FlashList
       data={items ?? []}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <View style={[styles.item, { paddingBottom: spacing[rowGap] }]}>
