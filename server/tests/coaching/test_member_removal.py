@@ -32,15 +32,30 @@ async def test_removed_member_leaves_their_cohorts(coach, student):
     assert [cohort["memberIds"] for cohort in await coach.get_items("/cohorts")] == [[]]
 
 
-async def test_next_coach_cannot_read_logs_from_the_former_gym(api, coach, student):
-    await save_log(student)
+async def move_to_new_gym(api, coach, student):
     await remove_member(coach, student)
     next_coach = await api.create_coach()
     body = {"inviteCode": next_coach.invite_code, "role": "student", "displayName": "Alex"}
+    parse_json(await student.post("/gyms/join", json=body))
+    return next_coach
 
-    await student.post("/gyms/join", json=body)
+
+async def test_next_coach_cannot_read_logs_from_the_former_gym(api, coach, student):
+    await save_log(student)
+
+    next_coach = await move_to_new_gym(api, coach, student)
 
     assert await next_coach.get_items(f"/students/{student.id}/training-logs") == []
+
+
+async def test_next_coach_cannot_read_log_dates_from_the_former_gym(api, coach, student):
+    await save_log(student, date="2027-01-11")
+    next_coach = await move_to_new_gym(api, coach, student)
+    await save_log(student, date="2027-01-12")
+
+    detail = parse_json(await next_coach.get(f"/students/{student.id}"))
+
+    assert detail["progress"]["logDates"] == ["2027-01-12"]
 
 
 async def test_concurrent_removals_notify_once(coach, student):

@@ -25,7 +25,7 @@ from underhook.features.library.models import Video
 from underhook.features.moderation.service import count_open_reports
 from underhook.features.notifications.contents import RankChangedContent
 from underhook.features.notifications.service import notify_users
-from underhook.features.progress.service import get_progress, list_skills
+from underhook.features.progress.service import get_progress_in_gym, list_skills
 from underhook.features.schedule.models import ClassSession
 from underhook.features.training.models import TrainingLog
 from underhook.features.training.struggles import find_top_struggle
@@ -93,7 +93,7 @@ async def get_student_detail(
         student=student,
         joined_gym_at=user.joined_gym_at,
         weekly_goal=user.weekly_goal,
-        progress=await get_progress(await session.connection(), user.id, today),
+        progress=await get_progress_in_gym(session, user, today),
         skills=await list_skills(session, user.id),
         focus_history=await list_focus_history(session, user.id),
     )

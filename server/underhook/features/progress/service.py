@@ -26,14 +26,28 @@ PROGRESS_STATEMENT = select(
 ).where(User.id == bindparam("user_id"))
 
 
-async def get_progress(connection: AsyncConnection, user_id: UUID, today: date) -> ProgressResponse:
-    xp, log_dates = (await connection.execute(PROGRESS_STATEMENT, {"user_id": user_id})).one()
+def build_progress(xp: int, log_dates: list[date], today: date) -> ProgressResponse:
     return ProgressResponse(
         xp=xp,
         level=xp_rules.calculate_level(xp),
         streak_days=training_rules.calculate_streak_days(log_dates, today),
         log_dates=log_dates,
     )
+
+
+async def get_progress(connection: AsyncConnection, user_id: UUID, today: date) -> ProgressResponse:
+    xp, log_dates = (await connection.execute(PROGRESS_STATEMENT, {"user_id": user_id})).one()
+    return build_progress(xp, log_dates, today)
+
+
+async def get_progress_in_gym(session: AsyncSession, user: User, today: date) -> ProgressResponse:
+    """Return what the coach of `user` may see, which omits the log dates of a former gym."""
+    log_dates = await session.scalars(
+        select(TrainingLog.date).where(
+            TrainingLog.user_id == user.id, TrainingLog.gym_id == user.gym_id
+        )
+    )
+    return build_progress(user.xp, list(log_dates), today)
 
 
 async def list_week_statistics(
