@@ -76,7 +76,7 @@ test('acceptance 2: moving one Wednesday changes only that class', async ({ app 
 });
 
 test('Add Class requires a weekday', async ({ app }) => {
-  await app.launch(coach);
+  await openSchedule(app);
   await app.tapControl('Add class');
   await expect(app.getField('Name')).toBeVisible();
 

@@ -43,11 +43,11 @@ export function Cover({ hue, label, title, compact, accessory }: CoverProps): Re
     <Column justify="flex-end" style={[styles.cover, compact && styles.compact]}>
       <MatArtwork hue={hue} />
       <GradientFill name="videoScrim" />
-      <Row align="flex-end">
+      <Row align="flex-end" style={styles.topRow}>
+        {accessory}
         <Text flex variant="label" numberOfLines={2}>
           {label}
         </Text>
-        {accessory}
       </Row>
       <CoverTitle role={compact ? undefined : 'heading'} title={title} />
     </Column>
@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
+  // Reversed, so that screen readers read the label right before the title.
+  topRow: { flexDirection: 'row-reverse' },
   compact: {
     minHeight: 104,
     paddingHorizontal: spacing.md,
