@@ -62,7 +62,7 @@ export const screens: CatalogScreen[] = [
     needsSeedData: true,
     steps: [openSchedule, openWeeklyClasses, tapName(/Fundamentals/), tapKey('series.end')],
   },
-  { name: 'DayRoster', account: 'coach', steps: [openDayRoster] },
+  { name: 'DayRoster', account: 'coach', needsSeedData: true, steps: [openDayRoster] },
   {
     name: 'DayRoster-walkIn',
     account: 'coach',

@@ -190,7 +190,7 @@ test('a chapter that starts after the video ends is not listed', async ({ app })
   await openClassroom(app, await createCoach());
   await submitVideo(app, createVideoFile({ durationSec: 20 }));
 
-  await app.tapControl('Half guard Technique · 2 chapters');
+  await app.tapControl('Half guard Technique · 1 chapter');
 
   await expect(app.getControl(/^0:00, Why half guard/)).toBeVisible();
   await expect(app.getControl('1:00, Knee shield')).toBeHidden();
