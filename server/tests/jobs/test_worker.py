@@ -64,7 +64,7 @@ async def test_last_failure_calls_the_handler_once(context, clock, definition):
 
     await run_after(context, clock, definition, 0, 31, 61, 3600)
 
-    definition.handle_final_failure.assert_awaited_once_with(ANY, SUBJECT_ID)
+    definition.handle_final_failure.assert_awaited_once_with(context, ANY, SUBJECT_ID)
 
 
 @pytest.mark.parametrize(("delay_sec", "expected_count"), [(50, 0), (61, 1)])

@@ -1,4 +1,6 @@
+from datetime import timedelta
 from io import BytesIO
+from unittest.mock import AsyncMock
 
 import av
 import pytest
@@ -8,7 +10,9 @@ from PIL import Image
 from tests.support.classroom import create_uploaded_video
 from tests.support.media import download_stream, has_files, process_videos, upload_video
 from tests.support.media_files import LOCATION, build_video, get_top_left_color
+from underhook.features.media import processing
 from underhook.features.media.cleanup import delete_unused_media
+from underhook.features.media.file_names import SOURCE_NAME
 
 
 async def convert_to_stream(context, coach, content):
@@ -116,3 +120,28 @@ async def test_job_of_a_cancelled_upload_leaves_no_files(context, coach):
     await process_videos(context)
 
     assert not has_files(context, media["id"])
+
+
+async def test_video_that_fails_every_attempt_leaves_no_files(context, clock, coach, monkeypatch):
+    monkeypatch.setattr(processing, "run_converter", AsyncMock(return_value=1))
+    media = await upload_video(coach)
+
+    for _ in range(processing.CONVERT_VIDEO_JOB.max_attempts):
+        await process_videos(context)
+        clock.shift(timedelta(minutes=2))
+
+    assert (await coach.get_json(f"/media/{media['id']}"))["failure"] == "server_error"
+    assert not has_files(context, media["id"])
+
+
+async def test_retry_deletes_the_source_of_a_converted_video(context, clock, coach, monkeypatch):
+    storage = context.services.media_storage
+    media = await upload_video(coach)
+    with monkeypatch.context() as patch:
+        patch.setattr(storage, "delete_file", AsyncMock(side_effect=OSError))
+        await process_videos(context)
+
+    clock.shift(timedelta(minutes=2))
+    await process_videos(context)
+
+    assert not (storage.get_directory(media["id"]) / SOURCE_NAME).exists()

@@ -24,7 +24,7 @@ class JobDefinition:
 
     kind: JobKind
     run: Callable[[AppContext, UUID], Awaitable[None]]
-    handle_final_failure: Callable[[AsyncSession, UUID], Awaitable[None]]
+    handle_final_failure: Callable[[AppContext, AsyncSession, UUID], Awaitable[None]]
     max_attempts: int = 3
     retry_delay: timedelta = timedelta(seconds=30)
     concurrency: int = 1

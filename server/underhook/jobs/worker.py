@@ -68,4 +68,4 @@ async def record_failure(context: AppContext, definition: JobDefinition, job: Jo
         if job.attempt_count < definition.max_attempts:
             await postpone_job(session, job, definition.retry_delay * 2 ** (job.attempt_count - 1))
         elif await delete_job(session, job):
-            await definition.handle_final_failure(session, job.subject_id)
+            await definition.handle_final_failure(context, session, job.subject_id)

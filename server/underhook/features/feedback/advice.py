@@ -79,7 +79,7 @@ async def generate_advice(context: AppContext, log_id: UUID) -> None:
         await store_advice(session, log, text)
 
 
-async def mark_advice_failed(session: AsyncSession, log_id: UUID) -> None:
+async def mark_advice_failed(_context: AppContext, session: AsyncSession, log_id: UUID) -> None:
     log = await session.get(TrainingLog, log_id)
     if log and not await get_advice_by_log(session, [log_id]):
         await store_advice(session, log, text=None)

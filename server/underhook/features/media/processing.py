@@ -2,6 +2,7 @@
 
 import asyncio
 import sys
+from contextlib import suppress
 from pathlib import Path
 from uuid import UUID
 
@@ -22,8 +23,8 @@ IMPORT_ROOT_DIRECTORY = Path(underhook.__file__).parents[1]
 MAX_SHORT_ENCODE_SEC = 180
 
 
-class MediaDeletedError(Exception):
-    pass
+class NotProcessingError(Exception):
+    """The media was deleted, or an earlier attempt finished its conversion."""
 
 
 def enqueue_conversion(session: AsyncSession, media: Media, video: VideoInfo) -> None:
@@ -52,19 +53,24 @@ async def lock_processing_media(session: AsyncSession, media_id: UUID) -> Media 
     return result.one_or_none()
 
 
-async def mark_failed(
-    session: AsyncSession, media_id: UUID, failure: MediaFailure = MediaFailure.SERVER_ERROR
+async def fail_conversion(
+    context: AppContext,
+    session: AsyncSession,
+    media_id: UUID,
+    failure: MediaFailure = MediaFailure.SERVER_ERROR,
 ) -> None:
+    """Keep the row, which reports `failure`, and delete the source and any partial output."""
     if media := await lock_processing_media(session, media_id):
         media.status = MediaStatus.FAILED
         media.failure = failure
+        await context.services.media_storage.delete_directory(media_id)
 
 
 async def record_progress(context: AppContext, media_id: UUID, processing_pct: int) -> None:
     async with context.database.begin_transaction() as session:
         media = await lock_processing_media(session, media_id)
         if media is None:
-            raise MediaDeletedError(f"Media {media_id} is no longer waiting for conversion")
+            raise NotProcessingError(f"Media {media_id} is no longer waiting for conversion")
         media.processing_pct = processing_pct
 
 
@@ -86,15 +92,10 @@ async def run_converter(context: AppContext, media_id: UUID, directory: Path) ->
             await process.wait()
 
 
-async def process_video(context: AppContext, media_id: UUID) -> None:
-    storage = context.services.media_storage
-    directory = storage.get_directory(media_id)
-    try:
-        await record_progress(context, media_id, 0)
-        exit_code = await run_converter(context, media_id, directory)
-    except MediaDeletedError:
-        return
-
+async def convert_source(context: AppContext, media_id: UUID) -> None:
+    directory = context.services.media_storage.get_directory(media_id)
+    await record_progress(context, media_id, 0)
+    exit_code = await run_converter(context, media_id, directory)
     if exit_code == 0:
         output = await asyncio.to_thread(read_output_info, directory)
         async with context.database.begin_transaction() as session:
@@ -102,11 +103,18 @@ async def process_video(context: AppContext, media_id: UUID) -> None:
                 mark_ready(media, output)
     elif exit_code == command.DAMAGED_FILE_EXIT_CODE:
         async with context.database.begin_transaction() as session:
-            await mark_failed(session, media_id, MediaFailure.DAMAGED_FILE)
+            await fail_conversion(context, session, media_id, MediaFailure.DAMAGED_FILE)
     else:
         raise ChildProcessError(f"Converter of media {media_id} exited with code {exit_code}")
-    await storage.delete_file(media_id, SOURCE_NAME)
 
 
-CONVERT_VIDEO_JOB = JobDefinition(JobKind.CONVERT_VIDEO, process_video, mark_failed, concurrency=2)
-ENCODE_LONG_VIDEO_JOB = JobDefinition(JobKind.ENCODE_LONG_VIDEO, process_video, mark_failed)
+async def process_video(context: AppContext, media_id: UUID) -> None:
+    with suppress(NotProcessingError):
+        await convert_source(context, media_id)
+    await context.services.media_storage.delete_file(media_id, SOURCE_NAME)
+
+
+CONVERT_VIDEO_JOB = JobDefinition(
+    JobKind.CONVERT_VIDEO, process_video, fail_conversion, concurrency=2
+)
+ENCODE_LONG_VIDEO_JOB = JobDefinition(JobKind.ENCODE_LONG_VIDEO, process_video, fail_conversion)

@@ -77,7 +77,9 @@ async def mail_escalation(context: AppContext, escalation_id: UUID) -> None:
         await context.services.mailer.send_mail(Mail(recipient, MAIL_SUBJECT, escalation.mail_body))
 
 
-async def log_undelivered_escalation(_session: AsyncSession, escalation_id: UUID) -> None:
+async def log_undelivered_escalation(
+    _context: AppContext, _session: AsyncSession, escalation_id: UUID
+) -> None:
     logger.error("escalation_undelivered", escalation_id=str(escalation_id))
 
 
