@@ -5,6 +5,7 @@ import pytest
 
 from tests.support.api import parse_error
 from tests.support.classroom import create_uploaded_video, create_video, put_video
+from tests.support.media import upload_video
 
 
 async def list_titles(client, **params):
@@ -60,6 +61,15 @@ async def test_chapter_past_the_end_is_not_counted(context, coach):
     [video] = await coach.get_items("/videos")
 
     assert video["chapterCount"] == 1
+
+
+@pytest.mark.parametrize(("search", "expected"), [("intro", ["Half guard"]), ("shield", [])])
+async def test_search_ignores_a_chapter_past_the_end(context, coach, search, expected):
+    chapters = [{"startSec": 0, "title": "Intro"}, {"startSec": 724, "title": "Knee shield"}]
+    media = await upload_video(coach)
+    await create_video(coach, title="Half guard", mediaId=media["id"], chapters=chapters)
+
+    assert await list_titles(coach, search=search) == expected
 
 
 @pytest.mark.parametrize(

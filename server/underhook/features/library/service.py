@@ -40,8 +40,10 @@ async def save_video(
     """Create or replace a video."""
     await lock_user(session, coach_id)
     video = await find_own_video(session, coach_id, video_id)
+    duration_sec = None
     if request.media_id:
-        await attach_media(session, coach_id, request.media_id, MediaPurpose.LIBRARY_VIDEO)
+        media = await attach_media(session, coach_id, request.media_id, MediaPurpose.LIBRARY_VIDEO)
+        duration_sec = media.duration_sec
 
     video = video or Video(id=video_id, coach_id=coach_id)
     video.title = request.title
@@ -53,7 +55,7 @@ async def save_video(
     video.media_id = request.media_id
     video.link_url = str(request.link_url) if request.link_url else None
     video.chapters = [chapter.model_dump() for chapter in request.chapters]
-    chapter_titles = [chapter.title for chapter in request.chapters]
+    chapter_titles = [chapter["title"] for chapter in video.list_playable_chapters(duration_sec)]
     video.search_text = normalize_search_text(" ".join([request.title, *chapter_titles]))
     session.add(video)
     await session.flush()
