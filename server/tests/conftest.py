@@ -9,6 +9,7 @@ from dev.databases import drop_database, recreate_database
 from dev.logs import configure_console_logs
 from dev.settings import build_isolated_settings
 from tests.support.api import Api
+from tests.support.children import create_parent
 from tests.support.smtp import run_smtp_server
 from tests.support.sockets import serve_sockets
 from underhook.core.models import Base
@@ -77,6 +78,11 @@ async def coach(api):
 @pytest.fixture
 async def student(api, coach):
     return await api.create_member(coach)
+
+
+@pytest.fixture
+async def parent(api, coach):
+    return await create_parent(api, coach)
 
 
 @pytest.fixture

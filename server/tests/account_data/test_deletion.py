@@ -1,36 +1,17 @@
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
-from tests.support.account_data import delete_account
+from tests.support.account_data import delete_account, list_tables_containing
 from tests.support.api import parse_error, parse_json
 from tests.support.children import create_child, create_parent
 from tests.support.classroom import create_video, grant_access
 from tests.support.games import add_to_classes, create_game, create_partner, list_class_titles
 from tests.support.media import has_files
+from tests.support.notifications import list_notification_kinds
 from tests.support.paths import create_path, put_completion
-from tests.support.schedule import (
-    create_class,
-    join_waitlist,
-    list_notification_kinds,
-    reserve_spot,
-)
+from tests.support.schedule import create_class, join_waitlist, reserve_spot
 from tests.support.training import get_progress, save_logs_on
-from underhook.core.models import Base
 from underhook.features.media.models import Media
-
-
-async def list_tables_containing(context, *values):
-    """Search the text form of every row of every table."""
-    parameters = {"patterns": [f"%{value}%" for value in values]}
-    async with context.database.begin_transaction() as session:
-        return [
-            name
-            for name in Base.metadata.tables
-            if await session.scalar(
-                text(f'SELECT count(*) FROM "{name}" AS t WHERE t::text LIKE ANY(:patterns)'),
-                parameters,
-            )
-        ]
 
 
 async def list_media_ids(context, client):

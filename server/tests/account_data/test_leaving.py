@@ -3,7 +3,7 @@ from tests.support.api import parse_error, parse_json
 from tests.support.challenges import create_challenge
 from tests.support.children import create_child, create_parent
 from tests.support.coaching import put_reply, save_check_in
-from tests.support.schedule import list_notification_kinds
+from tests.support.notifications import list_notification_kinds
 from tests.support.training import save_logs_on
 
 

@@ -11,7 +11,7 @@ SESSION = {"date": "2027-01-12", "durationMin": 60, "struggledWith": ["mount"]}
 
 
 @pytest.fixture(autouse=True)
-async def consent(student):
+async def grant_consent(student):
     await set_consent(student)
 
 

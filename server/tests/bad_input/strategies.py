@@ -14,7 +14,7 @@ STRINGS_BY_FORMAT = {
     "time": ["00:00", "23:59:59.999999", "18:00+05:00", "25:00"],
     "uuid": ["00000000-0000-0000-0000-000000000000", "1"],
 }
-AWKWARD_TEXTS = [" ", "a\x00b", "\ud800", "%_\\'\"&|!:*(", "\u0301", "ﷺ" * 30, "x" * 20_000]
+EDGE_CASE_STRINGS = [" ", "a\x00b", "\ud800", "%_\\'\"&|!:*(", "\u0301", "ﷺ" * 30, "x" * 20_000]
 EXTREME_INTEGERS = [-(2**63), -1, 0, 2**31, 2**63, 10**400]
 
 
@@ -27,7 +27,9 @@ def build_bad_values(schema, components):
         case "string" if schema.get("format") in STRINGS_BY_FORMAT:
             return st.sampled_from(STRINGS_BY_FORMAT[schema["format"]])
         case "string":
-            return st.sampled_from([*AWKWARD_TEXTS, "ﷺ" * schema.get("maxLength", 1)]) | st.text()
+            return (
+                st.sampled_from([*EDGE_CASE_STRINGS, "ﷺ" * schema.get("maxLength", 1)]) | st.text()
+            )
         case "integer" | "number":
             bounds = [int(schema[name]) for name in ("minimum", "maximum") if name in schema]
             return st.sampled_from(EXTREME_INTEGERS + bounds)

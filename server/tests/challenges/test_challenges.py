@@ -6,8 +6,8 @@ from tests.support.api import parse_error, parse_json
 from tests.support.challenges import create_challenge, create_entry, put_challenge, put_entry
 from tests.support.classroom import create_video
 from tests.support.media import upload_video
-from tests.support.paths import get_xp
-from tests.support.schedule import list_notification_kinds
+from tests.support.notifications import list_notification_kinds
+from tests.support.training import get_xp
 
 
 @pytest.fixture

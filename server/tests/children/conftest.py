@@ -1,11 +1,6 @@
 import pytest
 
-from tests.support.children import create_child, create_parent
-
-
-@pytest.fixture
-async def parent(api, coach):
-    return await create_parent(api, coach)
+from tests.support.children import create_child
 
 
 @pytest.fixture

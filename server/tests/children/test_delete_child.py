@@ -1,27 +1,16 @@
 import asyncio
 
-from sqlalchemy import select
-
+from tests.support.account_data import list_tables_containing
 from tests.support.api import parse_json
 from tests.support.children import create_child, delete_child, put_child_rank
+from tests.support.notifications import list_notification_contents
 from tests.support.schedule import (
     create_class,
     get_class,
     join_waitlist,
-    list_notification_contents,
     mark_attendance,
     reserve_spot,
 )
-from underhook.core.models import Base
-
-
-async def find_tables_containing(context, text):
-    async with context.database.begin_transaction() as session:
-        return [
-            table.name
-            for table in Base.metadata.sorted_tables
-            if text in str([tuple(row) for row in await session.execute(select(table))])
-        ]
 
 
 async def test_no_row_refers_to_a_deleted_child(context, coach, parent, child):
@@ -32,7 +21,7 @@ async def test_no_row_refers_to_a_deleted_child(context, coach, parent, child):
 
     await delete_child(parent, child)
 
-    assert await find_tables_containing(context, child["id"]) == []
+    assert await list_tables_containing(context, child["id"]) == []
 
 
 async def test_notifications_about_a_sibling_remain(coach, parent, child):

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.api import parse_error, parse_json
 from tests.support.children import create_child, patch_child, put_child_rank
-from tests.support.schedule import list_notification_contents
+from tests.support.notifications import list_notification_contents
 
 
 async def test_parent_sees_the_rank_that_the_coach_set(coach, parent, child):

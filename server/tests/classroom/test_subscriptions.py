@@ -12,6 +12,7 @@ from tests.support.classroom import (
     post_purchase,
     update_classroom,
 )
+from tests.support.notifications import list_notification_kinds
 from underhook.adapters.unbound_purchase_verifier import UnboundPurchaseVerifier
 from underhook.app import create_app
 
@@ -21,8 +22,7 @@ async def get_access(client, coach):
 
 
 async def count_notifications(client, kind):
-    notifications = await client.get_items("/notifications")
-    return [notification["content"]["kind"] for notification in notifications].count(kind)
+    return (await list_notification_kinds(client)).count(kind)
 
 
 async def request_access(client, coach):

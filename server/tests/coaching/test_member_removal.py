@@ -1,8 +1,9 @@
 import asyncio
 
+from tests.support.account_data import join_gym
 from tests.support.api import parse_error, parse_json
 from tests.support.coaching import put_cohort
-from tests.support.schedule import list_notification_kinds
+from tests.support.notifications import list_notification_kinds
 from tests.support.training import get_progress, save_log
 
 
@@ -35,8 +36,7 @@ async def test_removed_member_leaves_their_cohorts(coach, student):
 async def move_to_new_gym(api, coach, student):
     await remove_member(coach, student)
     next_coach = await api.create_coach()
-    body = {"inviteCode": next_coach.invite_code, "role": "student", "displayName": "Alex"}
-    parse_json(await student.post("/gyms/join", json=body))
+    await join_gym(student, next_coach)
     return next_coach
 
 

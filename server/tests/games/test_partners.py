@@ -11,7 +11,7 @@ from tests.support.games import (
     list_library_titles,
     set_archived,
 )
-from tests.support.schedule import list_notification_kinds
+from tests.support.notifications import list_notification_kinds
 
 
 @pytest.fixture

@@ -8,10 +8,9 @@ from tests.support.challenges import create_challenge, create_entry
 from tests.support.chat import create_conversation, list_bodies, store_message
 from tests.support.classroom import grant_access, post_purchase, update_classroom
 from tests.support.discussions import create_post, create_reply, list_post_bodies
-from tests.support.paths import get_xp
+from tests.support.notifications import list_notification_kinds
 from tests.support.reports import create_report, post_report, post_resolution, resolve_oldest_report
-from tests.support.schedule import list_notification_kinds
-from tests.support.training import save_log
+from tests.support.training import get_xp, save_log
 from underhook.features.feedback.advice import GENERATE_ADVICE_JOB
 from underhook.jobs.worker import run_pending_jobs
 

@@ -18,7 +18,7 @@ async def test_reading_one_notification_leaves_the_others_unread(api, coach, stu
     assert await count_unread(coach) == 1
 
 
-async def test_mark_all_read_spares_a_notification_that_arrived_later(api, coach, student):
+async def test_mark_all_read_skips_a_notification_that_arrived_later(api, coach, student):
     [displayed] = await coach.get_items("/notifications")
     await api.create_member(coach)
 

@@ -4,14 +4,8 @@ import pytest
 
 from tests.support.api import parse_error, parse_json
 from tests.support.classroom import create_video, grant_access
-from tests.support.paths import (
-    build_step,
-    create_path,
-    delete_completion,
-    get_xp,
-    put_completion,
-    put_path,
-)
+from tests.support.paths import build_step, create_path, delete_completion, put_completion, put_path
+from tests.support.training import get_xp
 
 
 @pytest.fixture

@@ -1,12 +1,4 @@
-from tests.support.training import TODAY, save_log
-
-
-async def get_statistics(client):
-    return await client.get_json("/progress/statistics", localDate=TODAY)
-
-
-async def get_skill_points(client):
-    return {skill["system"]: skill["points"] for skill in (await get_statistics(client))["skills"]}
+from tests.support.training import get_skill_points, get_statistics, save_log
 
 
 async def test_new_user_has_empty_statistics(student):

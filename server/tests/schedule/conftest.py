@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.children import create_parent
 from tests.support.schedule import create_class, reserve_spot
-
-
-@pytest.fixture
-async def parent(api, coach):
-    return await create_parent(api, coach)
 
 
 @pytest.fixture

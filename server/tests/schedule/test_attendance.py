@@ -1,5 +1,6 @@
 from tests.support.api import parse_error, parse_json
 from tests.support.children import create_child, create_parent
+from tests.support.notifications import list_notification_kinds
 from tests.support.schedule import (
     CLASS_START,
     create_class,
@@ -7,7 +8,6 @@ from tests.support.schedule import (
     get_class,
     get_roster,
     join_waitlist,
-    list_notification_kinds,
     mark_attendance,
     reserve_spot,
 )

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.api import parse_error
 from tests.support.children import create_child
+from tests.support.notifications import list_notification_contents, list_notification_kinds
 from tests.support.schedule import (
     CLASS_START,
     create_class,
@@ -11,8 +12,6 @@ from tests.support.schedule import (
     delete_class,
     get_class,
     list_classes,
-    list_notification_contents,
-    list_notification_kinds,
     patch_class,
     reserve_spot,
     set_pick,
@@ -73,7 +72,9 @@ async def test_capacity_must_hold_twelve_bookings(
     assert response.status_code == expected_status
 
 
-async def test_booking_beside_a_capacity_cut_never_overfills(coach, student, second_student):
+async def test_booking_concurrent_with_a_capacity_decrease_never_overbooks(
+    coach, student, second_student
+):
     class_session = await create_class(coach, capacity=2)
     await reserve_spot(student, class_session)
 

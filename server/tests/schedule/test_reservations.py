@@ -5,13 +5,12 @@ import pytest
 
 from tests.support.api import parse_error, parse_json
 from tests.support.children import create_child
+from tests.support.notifications import list_notification_contents, list_notification_kinds
 from tests.support.schedule import (
     CLASS_START,
     cancel_reservation,
     get_class,
     join_waitlist,
-    list_notification_contents,
-    list_notification_kinds,
     patch_class,
     reserve_spot,
 )
@@ -122,7 +121,7 @@ async def test_raised_capacity_books_and_notifies_the_first_in_line(
     assert await list_statuses(parent, full_class) == [("waitlisted", 1)]
 
 
-async def test_joining_the_waitlist_beside_a_cancellation_ends_booked(
+async def test_joining_the_waitlist_concurrent_with_a_cancellation_ends_booked(
     student, second_student, full_class
 ):
     await asyncio.gather(

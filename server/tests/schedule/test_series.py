@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.api import parse_error
+from tests.support.notifications import list_notification_kinds
 from tests.support.schedule import (
     CLASS_START,
     create_classes,
@@ -10,7 +11,6 @@ from tests.support.schedule import (
     end_series,
     extend_series,
     list_classes,
-    list_notification_kinds,
     patch_class,
     reserve_spot,
 )

@@ -1,4 +1,7 @@
+from sqlalchemy import text
+
 from tests.support.api import parse_json
+from underhook.core.models import Base
 
 
 async def get_membership_path(client):
@@ -20,3 +23,17 @@ async def delete_account(client):
 
 async def export_sections(client):
     return (await client.get_json("/me/export"))["sections"]
+
+
+async def list_tables_containing(context, *values):
+    """Search the text form of every row of every table."""
+    parameters = {"patterns": [f"%{value}%" for value in values]}
+    async with context.database.begin_transaction() as session:
+        return [
+            name
+            for name in Base.metadata.tables
+            if await session.scalar(
+                text(f'SELECT count(*) FROM "{name}" AS t WHERE t::text LIKE ANY(:patterns)'),
+                parameters,
+            )
+        ]

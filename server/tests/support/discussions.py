@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.support.api import parse_json
 from tests.support.media import process_videos, upload_video
-from tests.support.schedule import list_notification_kinds
+from tests.support.notifications import list_notification_kinds
 
 
 async def send_post(client, coach, **fields):

@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 from tests.support.api import parse_json
-from tests.support.training import get_progress
 
 
 def build_step(title="Holding low mount", **fields):
@@ -23,7 +22,3 @@ async def put_completion(client, step):
 
 async def delete_completion(client, step):
     return await client.delete(f"/path-steps/{step['id']}/completion")
-
-
-async def get_xp(client):
-    return (await get_progress(client))["xp"]

@@ -79,11 +79,3 @@ async def get_roster(coach, class_session):
 async def mark_attendance(coach, class_session, attendee_ids, status="present"):
     body = {"attendeeIds": attendee_ids, "status": status}
     return await coach.put(f"/classes/{class_session['id']}/attendance", json=body)
-
-
-async def list_notification_contents(client):
-    return [item["content"] for item in await client.get_items("/notifications")]
-
-
-async def list_notification_kinds(client):
-    return [content["kind"] for content in await list_notification_contents(client)]

@@ -24,3 +24,15 @@ async def save_logs_on(client, *dates):
 
 async def get_progress(client, local_date=TODAY):
     return await client.get_json("/progress", localDate=local_date)
+
+
+async def get_xp(client):
+    return (await get_progress(client))["xp"]
+
+
+async def get_statistics(client):
+    return await client.get_json("/progress/statistics", localDate=TODAY)
+
+
+async def get_skill_points(client):
+    return {skill["system"]: skill["points"] for skill in (await get_statistics(client))["skills"]}

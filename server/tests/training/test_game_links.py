@@ -1,12 +1,7 @@
 from uuid import uuid4
 
 from tests.support.games import create_game, create_games, list_titles, set_archived
-from tests.support.training import TODAY, save_log
-
-
-async def get_skill_points(client):
-    skills = (await client.get_json("/progress/statistics", localDate=TODAY))["skills"]
-    return {skill["system"]: skill["points"] for skill in skills if skill["points"]}
+from tests.support.training import get_skill_points, save_log
 
 
 async def test_log_keeps_its_games_in_order(coach, student):

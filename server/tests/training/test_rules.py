@@ -20,15 +20,15 @@ def parse_dates(case):
 
 
 def replay_logs_in_order(log_dates):
-    """Return the streak after each log: +1 after yesterday, unchanged on the same day, else 1."""
-    streaks, previous_date = [0], None
+    """Return the final streak: +1 after yesterday, unchanged on the same day, else 1."""
+    streak, previous_date = 0, None
     for log_date in sorted(log_dates):
         if previous_date == log_date - timedelta(days=1):
-            streaks.append(streaks[-1] + 1)
+            streak += 1
         elif previous_date != log_date:
-            streaks.append(1)
+            streak = 1
         previous_date = log_date
-    return streaks
+    return streak
 
 
 @pytest.mark.parametrize("case", CASES["logXp"])
@@ -50,6 +50,6 @@ def test_streak_days(case):
 
 @given(log_date_lists)
 def test_streak_equals_the_replay_in_date_order(log_dates):
-    expected = replay_logs_in_order(log_dates)[-1]
+    expected = replay_logs_in_order(log_dates)
 
     assert rules.calculate_streak_days(log_dates, max(log_dates)) == expected
