@@ -54,3 +54,9 @@ async def test_coach_can_switch_to_student_view(coach):
 @pytest.mark.parametrize("body", [{"locale": "fr-CA"}, {"activeView": "gym"}])
 async def test_student_cannot_use_coach_options(student, body):
     assert parse_error(await student.patch("/me", json=body)) == (403, "forbidden")
+
+
+async def test_coach_in_student_view_keeps_their_permissions(coach):
+    parse_json(await coach.patch("/me", json={"activeView": "student"}))
+
+    assert (await coach.get("/dashboard")).status_code == 200

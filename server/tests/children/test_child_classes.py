@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.api import parse_json
 from tests.support.children import create_child
 from tests.support.schedule import (
     CLASS_START,
@@ -10,6 +11,7 @@ from tests.support.schedule import (
     mark_attendance,
     reserve_spot,
 )
+from tests.support.training import get_xp
 
 
 async def list_next_class_dates(parent):
@@ -71,3 +73,12 @@ async def test_attendance_counts_for_30_days(clock, coach, parent, child, day, e
     [listed_child] = await parent.get_items("/children")
 
     assert listed_child["recentAttendanceCount"] == expected_count
+
+
+async def test_attended_class_earns_the_parent_no_xp(coach, parent, child):
+    class_session = await create_class(coach)
+    parse_json(await reserve_spot(parent, class_session, child))
+
+    parse_json(await mark_attendance(coach, class_session, [child["id"]]))
+
+    assert await get_xp(parent) == 0

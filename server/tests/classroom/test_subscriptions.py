@@ -154,9 +154,18 @@ async def test_grant_answers_the_request_of_an_outsider(api, coach):
     assert await coach.get_items("/access-requests") == []
 
 
-async def test_declined_request_can_be_made_again(coach, student):
+async def test_declined_request_is_no_longer_pending(coach, student):
     await request_access(student, coach)
 
     await coach.delete(f"/access-requests/{student.id}")
 
     assert (await get_classroom(student, coach))["hasRequestedAccess"] is False
+
+
+async def test_declined_request_can_be_made_again(coach, student):
+    await request_access(student, coach)
+    await coach.delete(f"/access-requests/{student.id}")
+
+    await request_access(student, coach)
+
+    assert await count_notifications(coach, "access_requested") == 2

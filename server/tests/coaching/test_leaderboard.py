@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from tests.support.account_data import leave_gym
 from tests.support.training import save_log
 from underhook.features.accounts.service import lock_user
 from underhook.features.xp_ledger.models import XpSourceType
@@ -38,6 +39,15 @@ async def test_leaderboard_stays_unlocked_when_gym_xp_falls(context, coach, stud
 
     leaderboard = await coach.get_json("/leaderboard")
     assert (leaderboard["gymXp"], leaderboard["isUnlocked"]) == (4990, True)
+
+
+async def test_leaderboard_stays_unlocked_when_a_member_leaves(context, coach, student):
+    await award_xp(context, student, 5000)
+
+    await leave_gym(student)
+
+    leaderboard = await coach.get_json("/leaderboard")
+    assert (leaderboard["gymXp"], leaderboard["isUnlocked"]) == (0, True)
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from underhook.features.training import rules
-from underhook.features.xp_ledger.rules import calculate_level
+from underhook.features.xp_ledger.rules import calculate_level, calculate_skill_level
 
 # src/lib/trainingRules.test.ts runs the same cases against the app's preview.
 CASES = json.loads(Path(__file__).with_name("rule_cases.json").read_text())
@@ -39,6 +39,11 @@ def test_log_xp(case):
 @pytest.mark.parametrize("case", CASES["level"])
 def test_level(case):
     assert calculate_level(case["xp"]) == case["expected"]
+
+
+@pytest.mark.parametrize(("points", "expected"), [(0, 1), (99, 1), (100, 2), (250, 3)])
+def test_skill_level(points, expected):
+    assert calculate_skill_level(points) == expected
 
 
 @pytest.mark.parametrize("case", CASES["streakDays"], ids=lambda case: case["name"])
