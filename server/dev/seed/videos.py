@@ -73,9 +73,6 @@ async def create_videos(
     return video_by_title
 
 
-async def seed_gym_videos(
-    session: AsyncSession, storage: MediaStorage, seed: SeedGym
-) -> dict[str, Video]:
-    """Return the videos that the whole gym may open, by title and in teaching order."""
+async def seed_gym_videos(session: AsyncSession, storage: MediaStorage, seed: SeedGym) -> None:
     entries = [VideoEntry.model_validate(entry) for entry in CATALOG["gym_videos"]]
-    return await create_videos(session, storage, seed.coach, entries, VideoAudience.GYM)
+    await create_videos(session, storage, seed.coach, entries, VideoAudience.GYM)
