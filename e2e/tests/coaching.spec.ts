@@ -91,6 +91,14 @@ test('the dashboard shows a student’s struggle', async ({ app }) => {
   await expect(app.getControl(/^Alex Martin/)).toContainText('Side control');
 });
 
+test('a student without tags has no strengths or struggles', async ({ app }) => {
+  await saveLog(student);
+
+  await app.launch(coach);
+
+  await expect(app.getControl(/^Alex Martin/).getByText('Not enough data')).toHaveCount(2);
+});
+
 test('a coach promotes a student', async ({ app }) => {
   await openRoster(app);
   await app.tapControl(/^Alex Martin/);
