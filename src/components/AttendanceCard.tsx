@@ -37,6 +37,7 @@ export function AttendanceCard({ attendance }: { attendance: AttendanceResponse 
 }
 
 const styles = StyleSheet.create({
+  texts: { maxWidth: '100%' },
   date: {
     minWidth: sizes.touchTarget,
     padding: spacing.xs,

@@ -11,6 +11,7 @@ import {
   SearchField,
   SelectionMark,
 } from '@/components/ui';
+import { useHasRowPictures } from '@/hooks/useUnscaledWidth';
 import { useMe } from '@/queries/me';
 import { useVideos } from '@/queries/videos';
 
@@ -41,6 +42,7 @@ export function VideoPickerSheet({
 }: VideoPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const hasPictures = useHasRowPictures();
   const [search, setSearch] = useState('');
   const videosQuery = useVideos({ coachId: useMe().id, search });
 
@@ -64,7 +66,7 @@ export function VideoPickerSheet({
         <ListRow
           role={role}
           aria-checked={selectedIds.includes(video.id)}
-          leading={<VideoThumbnail video={video} size="small" />}
+          leading={hasPictures && <VideoThumbnail video={video} size="small" />}
           title={video.title}
           subtitle={getAudienceLabel(t, video)}
           trailing={<SelectionMark isSelected={selectedIds.includes(video.id)} />}

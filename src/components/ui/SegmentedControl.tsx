@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.field,
   },
   target: { flex: 1, minHeight: sizes.touchTarget + spacing.xxs, padding: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  segment: { flexGrow: 1, justifyContent: 'center' },
 });

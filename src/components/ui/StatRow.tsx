@@ -26,7 +26,14 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
           >
             {value}
           </Text>
-          <Text variant="secondary" color="muted" align="center">
+          <Text
+            variant="secondary"
+            color="muted"
+            align="center"
+            // A single word shrinks instead of breaking.
+            numberOfLines={label.includes(' ') ? 2 : 1}
+            adjustsFontSizeToFit
+          >
             {label}
           </Text>
         </Column>

@@ -26,6 +26,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasRowPictures } from '@/hooks/useUnscaledWidth';
 import { useLeaderboard } from '@/queries/dashboard';
 import { spacing } from '@/theme';
 
@@ -65,13 +66,14 @@ function LockedCard({
 
 function EntryCard({ entry }: { entry: LeaderboardEntryResponse }): ReactNode {
   const { t } = useTranslation();
+  const hasPicture = useHasRowPictures();
   return (
     <Card accessible>
       <Row gap="md">
         <Text variant="section" color="muted" align="center" style={styles.rank}>
           {entry.rank}
         </Text>
-        <Avatar person={entry} />
+        {hasPicture && <Avatar person={entry} />}
         <Column flex gap="xxs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {entry.displayName}

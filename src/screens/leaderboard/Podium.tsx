@@ -30,7 +30,12 @@ export function Podium({ entries }: { entries: LeaderboardEntryResponse[] }): Re
                   {isFirst && <Icon name="trophy" size={24} color="xp" />}
                   <Avatar person={entry} size="large" />
                 </Column>
-                <Text variant="secondaryStrong" align="center" numberOfLines={2}>
+                <Text
+                  variant="secondaryStrong"
+                  align="center"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.15}
+                >
                   {entry.displayName}
                 </Text>
                 <Text variant="caption" color="xp" align="center">
