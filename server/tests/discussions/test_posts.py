@@ -140,6 +140,19 @@ async def test_reply_notifies_the_earlier_participants(author, reader, coach, po
     assert await list_post_notification_kinds(reader) == ["post_replied"]
 
 
+async def test_reading_a_notification_marks_those_of_its_thread_as_read(author, coach, post):
+    other_post = await create_post(author, coach)
+    for parent_post in (other_post, post, post):
+        await create_reply(coach, coach, parent_post)
+    items = parse_json(await author.get("/notifications"))["items"]
+    notification = next(item for item in items if item["content"].get("postId") == post["id"])
+
+    await author.post(f"/notifications/{notification['id']}/read")
+
+    items = parse_json(await author.get("/notifications"))["items"]
+    assert [item["content"]["postId"] for item in items if item["readAt"]] == [post["id"]] * 2
+
+
 async def test_unfollowed_post_sends_no_reply_notification(author, coach, post):
     await put_flag(author, post, "followed", False)
 

@@ -68,10 +68,21 @@ async def count_unread_notifications(session: AsyncSession, user_id: UUID) -> in
 async def mark_notification_read(
     session: AsyncSession, user_id: UUID, notification_id: UUID
 ) -> None:
+    """Mark `notification_id` as read, with the user's other notifications of the same thread."""
     notification = await session.get(Notification, notification_id)
     if notification is None or notification.user_id != user_id:
         raise NotFoundError("Notification", notification_id)
     notification.read_at = notification.read_at or get_utc_now()
+    if post_id := notification.content.get("post_id"):
+        await session.execute(
+            update(Notification)
+            .where(
+                Notification.user_id == user_id,
+                Notification.read_at.is_(None),
+                Notification.content.contains({"post_id": post_id}),
+            )
+            .values(read_at=get_utc_now())
+        )
 
 
 async def mark_notifications_read(
