@@ -4,9 +4,13 @@ import type { IsoDate } from '@/lib/dates';
 
 import { useGymToday } from './useGymToday';
 
-/** The selected day of a timetable. While it is the gym's today, it advances at midnight. */
+/**
+ * The selected day of a timetable. Tabs stay mounted for days, so the selection resets to today
+ * when the gym's date changes.
+ */
 export function useSelectedDate(initialDate?: IsoDate): [IsoDate, (date: IsoDate) => void] {
   const today = useGymToday();
-  const [otherDate, setOtherDate] = useState(initialDate === today ? undefined : initialDate);
-  return [otherDate ?? today, (date) => setOtherDate(date === today ? undefined : date)];
+  const [selection, setSelection] = useState({ date: initialDate ?? today, selectedOn: today });
+  const selectedDate = selection.selectedOn === today ? selection.date : today;
+  return [selectedDate, (date) => setSelection({ date, selectedOn: today })];
 }
