@@ -94,6 +94,22 @@ test('acceptance 5: a reopened game shows its three win conditions', async ({ ap
   ]);
 });
 
+test('a blank extra win condition is left out of the saved game', async ({ app }) => {
+  await openGamesDatabase(app);
+  await app.getControl('Add game').first().click();
+  await app.getField('Title').fill('Mount or back');
+  await app.tapControl(/^System/);
+  await app.tapInSheet('Mount', 'radio');
+  await app.getField('Win condition 1').fill('Reach S-mount');
+  await app.tapControl('Add a win condition');
+
+  await app.tapControl('Save game');
+
+  await expect
+    .poll(() => callApi(coach, 'GET', '/games'))
+    .toMatchObject({ items: [{ winConditions: ['Reach S-mount'] }] });
+});
+
 test('a duplicate is saved beside its original', async ({ app }) => {
   await openNewGame(app);
 

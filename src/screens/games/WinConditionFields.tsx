@@ -10,6 +10,8 @@ import { spacing } from '@/theme';
 import type { GameFormValues } from './formValues';
 
 const LIMITS = GameRequestSchema.properties.winConditions;
+// `toGameRequest` drops blank rows.
+const OPTIONAL_ITEM_LIMITS = { maxLength: LIMITS.items.maxLength };
 
 export function WinConditionFields({ control }: { control: Control<GameFormValues> }): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function WinConditionFields({ control }: { control: Control<GameFormValue
           label={t('gameEditor.winCondition', { number: index + 1 })}
           isLabelHidden
           placeholder={t('gameEditor.winConditionPlaceholder')}
-          limits={LIMITS.items}
+          limits={index < LIMITS.minItems ? LIMITS.items : OPTIONAL_ITEM_LIMITS}
           trailing={
             fields.length > LIMITS.minItems && (
               <IconButton

@@ -40,7 +40,7 @@ export function toGameRequest({
   return {
     ...fields,
     system,
-    winConditions: winConditions.map(({ text }) => text),
+    winConditions: winConditions.map(({ text }) => text.trim()).filter((text) => text !== ''),
     tags: parseTags(tagText),
   };
 }
