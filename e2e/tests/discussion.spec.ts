@@ -49,6 +49,14 @@ test('an autocompleted mention notifies and opens the post', async ({ app, secon
   await expect(secondApp.getText('Thanks @Éléonore Côté for the rounds')).toBeVisible();
 });
 
+test('a new post starts in the only category of its classroom', async ({ app }) => {
+  await openDiscussion(app, student);
+
+  await app.tapControl('New post');
+
+  await expect(app.getControl('General', 'radio')).toBeChecked();
+});
+
 test('a posted video plays inline', async ({ app }) => {
   await openDiscussion(app, student);
   await app.tapControl('New post');

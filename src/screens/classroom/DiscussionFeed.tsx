@@ -62,6 +62,8 @@ export function DiscussionFeed({ classroom, header }: DiscussionFeedProps): Reac
   const coachId = classroom.coach.id;
   // The coach may have deleted the chosen category.
   const categoryId = classroom.categories.find(({ id }) => id === chosenFilter.categoryId)?.id;
+  const onlyCategoryId =
+    classroom.categories.length === 1 ? classroom.categories[0]?.id : undefined;
   const filter = { ...chosenFilter, categoryId };
   const postsQuery = usePosts(coachId, filter);
   useEndedAccessRefetch(coachId, postsQuery.error);
@@ -99,7 +101,7 @@ export function DiscussionFeed({ classroom, header }: DiscussionFeedProps): Reac
           size="small"
           icon="create-outline"
           label={t('discussion.post.new')}
-          onPress={() => navigate('NewPost', { coachId, categoryId })}
+          onPress={() => navigate('NewPost', { coachId, categoryId: categoryId ?? onlyCategoryId })}
         />
       </View>
     </ScreenLayoutContext>
