@@ -8,8 +8,9 @@ import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { IsoDate } from '@/lib/dates';
 import { useDayClasses } from '@/queries/classes';
+import { useTrainingLogs } from '@/queries/trainingLogs';
 
-import { type SessionFormValues, setFormClass } from './formValues';
+import { type SessionFormValues, setFormClass, suggestAttire } from './formValues';
 
 interface ClassSheetProps {
   date: IsoDate;
@@ -63,6 +64,7 @@ function ClassSheet({ date, classId, className, onSelect, onClose }: ClassSheetP
 export function ClassPicker({ form }: { form: UseFormReturn<SessionFormValues> }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const logs = useTrainingLogs().data ?? [];
   const [isOpen, setIsOpen] = useState(false);
   const [date, classId, className] = useWatch({
     control: form.control,
@@ -70,6 +72,10 @@ export function ClassPicker({ form }: { form: UseFormReturn<SessionFormValues> }
   });
 
   function selectClass(classSession: ClassResponse | null): void {
+    const attire = classSession && suggestAttire(logs, classSession.name);
+    if (attire && classSession.id !== classId) {
+      form.setValue('attire', attire, { shouldDirty: true });
+    }
     setFormClass(form, classSession);
     setIsOpen(false);
   }

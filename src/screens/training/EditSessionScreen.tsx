@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useEditTrainingLog } from '@/outbox/logMutations';
 import { showToast } from '@/stores/toast';
 
-import { toFormValues } from './formValues';
+import { setFormDate, toFormValues } from './formValues';
 import { SessionForm } from './SessionForm';
 
 export function EditSessionScreen({ navigation, route }: ScreenProps<'EditSession'>): ReactNode {
@@ -26,6 +26,7 @@ export function EditSessionScreen({ navigation, route }: ScreenProps<'EditSessio
       title={t('training.editSession')}
       form={form}
       saveStatus={editLog.status}
+      onChangeDate={(date) => setFormDate(form, date)}
       onSave={editLog.mutate}
     >
       <DiscardChangesGuard

@@ -26,7 +26,6 @@ import { DateChips } from './DateChips';
 import {
   listRecentPartners,
   type SessionFormValues,
-  setFormClass,
   suggestSystems,
   type TagField,
   toLogContent,
@@ -42,6 +41,7 @@ interface SessionFormProps {
   title: string;
   form: UseFormReturn<SessionFormValues>;
   saveStatus: 'idle' | 'pending' | 'success' | 'error';
+  onChangeDate: (date: IsoDate | null) => void;
   onSave: (content: LogContent) => void;
   /** Shown above the fields. */
   children: ReactNode;
@@ -51,6 +51,7 @@ export function SessionForm({
   title,
   form,
   saveStatus,
+  onChangeDate,
   onSave,
   children,
 }: SessionFormProps): ReactNode {
@@ -63,9 +64,8 @@ export function SessionForm({
   function changeDate(date: IsoDate | null): void {
     const today = getToday();
     if ((date ?? today) !== (form.getValues('date') ?? today)) {
-      setFormClass(form, null);
+      onChangeDate(date);
     }
-    form.setValue('date', date, { shouldDirty: true });
   }
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Attire } from '@/api/generated';
 import { ConfirmSheet, Notice } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { IsoDate } from '@/lib/dates';
 import type { ScreenProps } from '@/navigation/types';
 import { useCreateTrainingLog } from '@/outbox/logMutations';
 import { useMe } from '@/queries/me';
@@ -14,6 +15,8 @@ import { type LogContent, sessionDraft } from '@/stores/sessionDraft';
 import {
   createBlankValues,
   type SessionFormValues,
+  setFormDate,
+  suggestAttire,
   toClassValues,
   toDraftValues,
   toLogContent,
@@ -30,11 +33,12 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
   const suggestedClass = useSuggestedClass(date);
   const initialClass = requestedClass ?? suggestedClass;
   const logs = useTrainingLogs().data ?? [];
-  const similarLog = logs.find((log) => log.className === initialClass?.name) ?? logs[0];
+  const classAttire = initialClass && suggestAttire(logs, initialClass.name);
   const initialValues = {
-    ...createBlankValues(similarLog),
+    ...createBlankValues(logs[0]),
     ...(date && { date }),
     ...(initialClass && toClassValues(initialClass)),
+    ...(classAttire && { attire: classAttire }),
   };
   const [restoredDraft, setRestoredDraft] = useState(() => sessionDraft.getValue(me.id));
   const isDraftOfOtherSession =
@@ -44,18 +48,25 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
     defaultValues: restoredDraft ? toDraftValues(restoredDraft, date) : initialValues,
   });
 
-  // The timetable and the logs can load after the form opens.
-  const prefillUnchangedForm = useEffectEvent((classId: string | null, attire: Attire) => {
-    // A stored draft means that the form was changed.
-    const isUnchanged = createLog.isIdle && !sessionDraft.getValue(me.id);
-    const values = form.getValues();
-    if (isUnchanged && (values.classId !== classId || values.attire !== attire)) {
-      form.reset(initialValues);
-    }
-  });
+  function isFormUnchanged(): boolean {
+    // Every change stores a draft.
+    return createLog.isIdle && !sessionDraft.getValue(me.id);
+  }
+
+  // The timetable and the logs can load after the form opens, and `changeDate` replaces the params.
+  const prefillUnchangedForm = useEffectEvent(
+    (logDate: IsoDate | null, classId: string | null, attire: Attire) => {
+      const values = form.getValues();
+      const isPrefilled =
+        values.date === logDate && values.classId === classId && values.attire === attire;
+      if (isFormUnchanged() && !isPrefilled) {
+        form.reset(initialValues);
+      }
+    },
+  );
   useEffect(() => {
-    prefillUnchangedForm(initialValues.classId, initialValues.attire);
-  }, [initialValues.classId, initialValues.attire]);
+    prefillUnchangedForm(initialValues.date, initialValues.classId, initialValues.attire);
+  }, [initialValues.date, initialValues.classId, initialValues.attire]);
 
   useEffect(() => {
     if (createLog.isSuccess) {
@@ -67,6 +78,14 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
         sessionDraft.setValue(me.id, isDirty ? toLogContent(values) : restoredDraft),
     });
   }, [form, me.id, restoredDraft, createLog.isSuccess]);
+
+  function changeDate(newDate: IsoDate | null): void {
+    if (isFormUnchanged()) {
+      navigation.setParams({ date: newDate ?? undefined, classSession: undefined });
+    } else {
+      setFormDate(form, newDate);
+    }
+  }
 
   function discardDraft(): void {
     form.reset(initialValues);
@@ -89,6 +108,7 @@ export function SessionLogScreen({ navigation, route }: ScreenProps<'SessionLog'
       title={t('training.logSession')}
       form={form}
       saveStatus={createLog.status}
+      onChangeDate={changeDate}
       onSave={saveLog}
     >
       {restoredDraft && (

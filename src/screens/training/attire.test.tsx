@@ -32,3 +32,31 @@ test('logs that load after the form opens prefill the attire', async () => {
 
   expect(screen.getByRole('radio', { name: 'No-gi' })).toBeChecked();
 });
+
+test('a class named no-gi prefills the attire of its first log', async () => {
+  const bookedClass = buildClass({ name: 'Advanced No-Gi', reservations: [OWN_BOOKING] });
+  respondTo('GET /classes', { items: [bookedClass] });
+  await renderApp();
+
+  await pressControl('Log session');
+
+  expect(screen.getByRole('radio', { name: 'No-gi' })).toBeChecked();
+});
+
+test('choosing a class takes the attire of its last log', async () => {
+  respondTo('GET /classes', { items: [buildClass()] });
+  respondTo('GET /training-logs', {
+    items: [
+      buildLog({ id: 'newer', date: '2027-01-12', className: 'Competition', attire: 'gi' }),
+      buildLog({ id: 'older', date: '2027-01-11', className: 'Fundamentals', attire: 'no_gi' }),
+    ],
+    nextCursor: null,
+  });
+  await renderApp();
+  await pressControl('Log session');
+
+  await pressControl('Class, No class');
+  await pressControl(/^Fundamentals/, 'radio');
+
+  expect(screen.getByRole('radio', { name: 'No-gi' })).toBeChecked();
+});

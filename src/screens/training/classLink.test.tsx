@@ -6,8 +6,8 @@ import { advanceTime, pressControl, renderApp, typeText } from '@/testing/render
 
 let resolveTimetable;
 
-async function deliverTimetable() {
-  resolveTimetable({ items: [buildClass({ reservations: [OWN_BOOKING] })] });
+async function deliverTimetable(date = '2027-01-13') {
+  resolveTimetable({ items: [buildClass({ date, reservations: [OWN_BOOKING] })] });
   await advanceTime();
 }
 
@@ -46,4 +46,22 @@ test('another date removes the class', async () => {
   await pressControl('Yesterday', 'radio');
 
   expect(screen.getByLabelText('Class, No class')).toBeOnTheScreen();
+});
+
+test('another date prefills the class booked on that date', async () => {
+  await deliverTimetable('2027-01-12');
+
+  await pressControl('Yesterday', 'radio');
+
+  expect(screen.getByLabelText('Class, Fundamentals')).toBeOnTheScreen();
+});
+
+test('another date keeps the values of a changed form', async () => {
+  await deliverTimetable('2027-01-12');
+  await typeText('Duration', '45');
+
+  await pressControl('Yesterday', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
+  expect(screen.getByLabelText('Duration')).toHaveDisplayValue('45');
 });

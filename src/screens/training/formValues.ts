@@ -1,6 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { ClassResponse, System } from '@/api/generated';
+import type { Attire, ClassResponse, System } from '@/api/generated';
 import { getToday, type IsoDate } from '@/lib/dates';
 import { normalizeSearchText } from '@/lib/text';
 import type { TrainingLog } from '@/outbox/logPreview';
@@ -8,6 +8,7 @@ import type { LogContent } from '@/stores/sessionDraft';
 
 const MAX_RECENT_PARTNER_COUNT = 8;
 const SUGGESTED_SYSTEM_COUNT = 2;
+const NO_GI_NAME_PATTERN = /\b(no.?gi|sans (gi|kimono))\b/i;
 const COMMON_SYSTEMS: Record<TagField, System[]> = {
   wentWell: ['open_guard', 'mount'],
   struggledWith: ['side_control', 'escapes'],
@@ -87,6 +88,12 @@ export function setFormClass(
   }
 }
 
+/** Moves the log to another `date`, which removes its class. */
+export function setFormDate(form: UseFormReturn<SessionFormValues>, date: IsoDate | null): void {
+  setFormClass(form, null);
+  form.setValue('date', date, { shouldDirty: true });
+}
+
 /** Returns the values of a draft. Moving it to another `date` removes its class and its games. */
 export function toDraftValues(draft: LogContent, date = draft.date): SessionFormValues {
   const losesClass = draft.classId !== null && date !== draft.date;
@@ -104,6 +111,12 @@ export function listRecentPartners(logs: TrainingLog[]): string[] {
     }
   }
   return [...nameByKey.values()].slice(0, MAX_RECENT_PARTNER_COUNT);
+}
+
+/** Returns the attire of the newest log of `className`, or else the one that the name states. */
+export function suggestAttire(logs: TrainingLog[], className: string): Attire | undefined {
+  const classLog = logs.find((log) => log.className === className);
+  return classLog?.attire ?? (NO_GI_NAME_PATTERN.test(className) ? 'no_gi' : undefined);
 }
 
 export function suggestSystems(logs: TrainingLog[], field: TagField): System[] {
