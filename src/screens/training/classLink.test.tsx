@@ -14,6 +14,7 @@ async function deliverTimetable(date = '2027-01-13') {
 beforeEach(async () => {
   const timetable = new Promise((resolve) => (resolveTimetable = resolve));
   respondTo('GET /classes', timetable);
+  respondTo('GET /progress', { xp: 0, logDates: [] });
   await renderApp();
   await pressControl('Log session');
 });
