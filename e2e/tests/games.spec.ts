@@ -71,6 +71,16 @@ test('a failed addition keeps the sheet and its choices', async ({ app }) => {
   await expect(app.getSheet().getByRole('checkbox', { checked: true })).toHaveCount(2);
 });
 
+test('Add to class finds a class by its weekday', async ({ app }) => {
+  await createTwoClassesNextWeek(coach);
+  await openNewGame(app);
+  await app.tapControl('Add to class');
+
+  await app.getField('Search classes').fill('friday');
+
+  await expect(app.getSheet().getByRole('checkbox')).toHaveText([/^Kids/]);
+});
+
 test('acceptance 5: a reopened game shows its three win conditions', async ({ app }) => {
   await openGamesDatabase(app);
   await app.getControl('Add game').first().click();

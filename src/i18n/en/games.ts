@@ -104,7 +104,7 @@ export const classGames = {
   removeMessage: 'It comes off this class only.',
   removeTitle: 'Remove “{{title}}”?',
   searchClasses: 'Search classes',
-  noResultsMessage: 'Check the spelling of the class name.',
+  noResultsMessage: 'Try a class name or a weekday.',
   title: 'Class games',
 };
 

@@ -110,7 +110,7 @@ export const classGames = {
   removeMessage: 'Il est retiré de ce cours seulement.',
   removeTitle: 'Retirer « {{title}} »?',
   searchClasses: 'Rechercher un cours',
-  noResultsMessage: 'Vérifiez l’orthographe du nom du cours.',
+  noResultsMessage: 'Essayez un nom de cours ou un jour de la semaine.',
   title: 'Jeux du cours',
 };
 

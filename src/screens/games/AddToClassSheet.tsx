@@ -43,7 +43,11 @@ export function AddToClassSheet({ gameId, onClose }: AddToClassSheetProps): Reac
   const classes = (classesQuery.data ?? []).filter(
     (item) => getClassPhase(item, now) === 'upcoming',
   );
-  const matchingClasses = classes.filter(({ name }) => matchesSearch(name, search));
+  const matchingClasses = classes.filter(
+    ({ name, date }) =>
+      !search ||
+      matchesSearch(`${name} ${formatter.formatDate(date, 'weekdayMonthDayLong')}`, search),
+  );
   // A selected class leaves the list when it begins or is deleted.
   const classIds = selectedIds.filter((id) => classes.some((item) => item.id === id));
   const addLabel =
