@@ -68,6 +68,6 @@ export function useCheckInInbox(authorId?: string): PagedQuery<InboxCheckInRespo
 export function useReplyToCheckIn(): ApiMutation<typeof replyToCheckInMutation> {
   return useMutation({
     ...replyToCheckInMutation(),
-    meta: { invalidates: ['checkIns', 'dashboard'] },
+    meta: { invalidates: ['checkIns', 'dashboard', 'notifications'] },
   });
 }

@@ -25,7 +25,7 @@ export async function fetchReportStream(id: string): Promise<StreamResponse> {
 export function useCreateReport(): ApiMutation<typeof createReportMutation> {
   return useMutation({
     ...createReportMutation(),
-    meta: { invalidates: ['reports', 'dashboard'] },
+    meta: { invalidates: ['reports', 'dashboard', 'notifications'] },
   });
 }
 

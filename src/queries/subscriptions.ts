@@ -27,7 +27,7 @@ import { invalidateTags } from './queryClient';
 import type { ApiMutation } from './types';
 import { VIDEO_TAGS } from './videos';
 
-const coachMeta = { invalidates: ['subscriptions', 'classroom'] };
+const coachMeta = { invalidates: ['subscriptions', 'classroom', 'notifications'] };
 
 export function useOffers(coachId: string): UseQueryResult<Offer[]> {
   const { billing } = useServices();

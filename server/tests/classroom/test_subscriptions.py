@@ -10,6 +10,7 @@ from tests.support.classroom import (
     grant_access,
     post_grant,
     post_purchase,
+    request_access,
     update_classroom,
 )
 from tests.support.notifications import list_notification_kinds
@@ -23,10 +24,6 @@ async def get_access(client, coach):
 
 async def count_notifications(client, kind):
     return (await list_notification_kinds(client)).count(kind)
-
-
-async def request_access(client, coach):
-    return await client.put(f"/classrooms/{coach.id}/access-request")
 
 
 async def test_gym_membership_grants_nothing(coach, student):

@@ -79,3 +79,7 @@ async def put_progress(client, video, position_sec, recorded_at=None):
 async def put_note(client, video, note_id=None, **fields):
     body = {"videoId": video["id"], "positionSec": 60, "text": "Elbow in"} | fields
     return await client.put(f"/video-notes/{note_id or uuid4()}", json=body)
+
+
+async def request_access(client, coach):
+    return await client.put(f"/classrooms/{coach.id}/access-request")

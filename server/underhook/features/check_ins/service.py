@@ -22,7 +22,7 @@ from underhook.features.check_ins.schemas import (
     InboxCheckInResponse,
 )
 from underhook.features.notifications.contents import CheckInReceivedContent, CheckInRepliedContent
-from underhook.features.notifications.service import notify_users
+from underhook.features.notifications.service import mark_handled_notifications_read, notify_users
 
 
 async def save_check_in(
@@ -59,6 +59,9 @@ async def reply_to_check_in(
         check_in.reply_text = reply_text
         check_in.replied_at = get_utc_now()
         notify_users(session, [check_in.user_id], CheckInRepliedContent(), actor_id=coach.id)
+        await mark_handled_notifications_read(
+            session, coach.id, CheckInReceivedContent, [check_in.user_id]
+        )
 
 
 async def list_own_check_ins(

@@ -24,7 +24,7 @@ from underhook.features.moderation.models import Report, ReportKind
 from underhook.features.moderation.schemas import ReportRequest, ReportResolution, ReportResponse
 from underhook.features.moderation.subjects import copy_subject, remove_subject
 from underhook.features.notifications.contents import ReportReceivedContent
-from underhook.features.notifications.service import notify_users
+from underhook.features.notifications.service import mark_handled_notifications_read, notify_users
 
 REPORTS_PER_USER = RateLimit("reports_per_user", 20, timedelta(hours=1))
 
@@ -106,3 +106,5 @@ async def resolve_report(
         # An exchange id is unique only per user.
         statement = statement.filter_by(reporter_id=report.reporter_id)
     await session.execute(statement)
+    if await count_open_reports(session, coach) == 0:
+        await mark_handled_notifications_read(session, coach.id, ReportReceivedContent)

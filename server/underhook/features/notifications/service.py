@@ -99,6 +99,23 @@ async def mark_notifications_read(
     )
 
 
+async def mark_handled_notifications_read(
+    session: AsyncSession,
+    user_id: UUID,
+    content_model: type[NotificationContent],
+    actor_ids: Collection[UUID] | None = None,
+) -> None:
+    """Mark the notifications of `content_model` as read, from `actor_ids` or else from anyone."""
+    statement = update(Notification).where(
+        Notification.user_id == user_id,
+        Notification.read_at.is_(None),
+        Notification.content.contains({"kind": content_model.model_fields["kind"].default}),
+    )
+    if actor_ids is not None:
+        statement = statement.where(Notification.actor_id.in_(actor_ids))
+    await session.execute(statement.values(read_at=get_utc_now()))
+
+
 async def delete_notifications(session: AsyncSession, user_ids: Collection[UUID]) -> None:
     await session.execute(delete(Notification).where(Notification.user_id.in_(user_ids)))
 

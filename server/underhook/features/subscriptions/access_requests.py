@@ -12,11 +12,9 @@ from underhook.features.accounts.rate_limits import (
     record_rate_limit_event,
 )
 from underhook.features.notifications.contents import AccessRequestedContent
-from underhook.features.notifications.service import notify_users
+from underhook.features.notifications.service import mark_handled_notifications_read, notify_users
 from underhook.features.subscriptions.models import AccessRequest
-from underhook.features.subscriptions.schemas import (
-    AccessRequestResponse,
-)
+from underhook.features.subscriptions.schemas import AccessRequestResponse
 
 REQUESTS_PER_USER = RateLimit("access_requests_per_user", 20, timedelta(days=1))
 
@@ -63,3 +61,4 @@ async def delete_access_requests(
             AccessRequest.coach_id == coach_id, AccessRequest.user_id.in_(user_ids)
         )
     )
+    await mark_handled_notifications_read(session, coach_id, AccessRequestedContent, user_ids)
