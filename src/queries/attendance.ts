@@ -7,12 +7,14 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import type { IsoDate } from '@/lib/dates';
 
+import { POLL_INTERVAL_MS } from './queryClient';
 import type { ApiMutation } from './types';
 
 export function useClassRosters(date: IsoDate): UseQueryResult<ClassRosterResponse[]> {
   return useQuery({
     ...listClassRostersOptions({ query: { date } }),
     select: (list) => list.items,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -17,6 +17,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 
 import { cursorPagination, flattenPages, type PagedQuery } from './pagination';
+import { POLL_INTERVAL_MS } from './queryClient';
 import type { ApiMutation } from './types';
 
 // Classes and rosters hold the names, belts and reservations of children.
@@ -27,6 +28,7 @@ export function useChildren(): UseQueryResult<FamilyChildResponse[]> {
   return useQuery({
     ...listChildrenOptions(),
     select: (list) => list.items,
+    refetchInterval: POLL_INTERVAL_MS,
     meta: { storage: 'always' },
   });
 }

@@ -26,6 +26,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type IsoDate } from '@/lib/dates';
 
+import { POLL_INTERVAL_MS } from './queryClient';
 import type { ApiMutation } from './types';
 
 const MAX_RANGE_DAYS = 93;
@@ -42,6 +43,7 @@ export function useWeekClasses(date: IsoDate): UseQueryResult<ClassResponse[]> {
   return useQuery({
     ...listClassesOptions({ query: getWeekRange(date) }),
     select: (week) => week.items,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -50,6 +52,7 @@ export function useDayClasses(date: IsoDate): UseQueryResult<ClassResponse[]> {
   return useQuery({
     ...listClassesOptions({ query: getWeekRange(date) }),
     select: (week) => week.items.filter((classSession) => classSession.date === date),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -84,6 +87,7 @@ export function useClass(classId: string): UseQueryResult<ClassResponse> {
     ...getClassOptions({ path: { id: classId } }),
     initialData: () => findCachedClass(queryClient, classId),
     initialDataUpdatedAt: 0,
+    refetchInterval: POLL_INTERVAL_MS,
     // The cached week is refreshed more often, so each visit starts from it.
     gcTime: 0,
     meta: { storage: 'never' },

@@ -11,6 +11,9 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/** The `refetchInterval` of data that other people change without sending a notification. */
+export const POLL_INTERVAL_MS = 30_000;
+
 const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
 

@@ -16,6 +16,8 @@ export const classTypeAbbreviations = {
 
 export const classes = {
   bookedOfCapacity: '{{bookedCount}} of {{capacity}} booked',
+  cancelledMessage: 'It was removed from the timetable.',
+  cancelledTitle: 'This class is cancelled',
   class: 'Class',
   classCount_one: '{{count}} class',
   classCount_other: '{{count}} classes',

@@ -16,6 +16,8 @@ export const classTypeAbbreviations = {
 
 export const classes = {
   bookedOfCapacity: 'Inscrits : {{bookedCount}} sur {{capacity}}',
+  cancelledMessage: 'Il a été retiré de l’horaire.',
+  cancelledTitle: 'Ce cours est annulé',
   class: 'Cours',
   classCount_one: '{{count}} cours',
   classCount_other: '{{count}} cours',

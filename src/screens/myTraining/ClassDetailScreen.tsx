@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseApiError } from '@/api/ApiError';
 import type { ClassResponse, ReservationResponse } from '@/api/generated';
 import { GymTimeNotice } from '@/components/classes/GymTimeNotice';
 import { ClassGameList } from '@/components/games/ClassGameList';
@@ -9,6 +10,7 @@ import { StackHeader } from '@/components/StackHeader';
 import {
   Card,
   CardSkeleton,
+  EmptyState,
   getDisplayableData,
   IconButton,
   IconTile,
@@ -106,9 +108,17 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
       footer={hasFooter && <ClassDetailAction classSession={classSession} />}
     >
       <ScrollContent>
-        <QueryView query={classQuery} skeleton={<CardSkeleton heights={[170, 90]} />}>
-          {(loadedClass) => <ClassDetail classSession={loadedClass} />}
-        </QueryView>
+        {parseApiError(classQuery.error).code === 'not_found' ? (
+          <EmptyState
+            icon="calendar"
+            title={t('classes.cancelledTitle')}
+            message={t('classes.cancelledMessage')}
+          />
+        ) : (
+          <QueryView query={classQuery} skeleton={<CardSkeleton heights={[170, 90]} />}>
+            {(loadedClass) => <ClassDetail classSession={loadedClass} />}
+          </QueryView>
+        )}
       </ScrollContent>
     </Screen>
   );
