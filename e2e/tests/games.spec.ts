@@ -5,7 +5,7 @@ import {
   createTwoClassesNextWeek,
   listClassGameTitles,
 } from '../support/games';
-import { createUpcomingClassToday, reserveSpot } from '../support/schedule';
+import { createUpcomingClassToday, reserveSpot, updateClass } from '../support/schedule';
 import { expect, test } from '../support/test';
 
 let coach;
@@ -184,7 +184,9 @@ test('an offline log preselects the games of its class and syncs those that were
   app,
 }) => {
   const student = await createMember(coach);
-  await reserveSpot(student, await createClassTodayWithTwoGames());
+  const classSession = await createClassTodayWithTwoGames();
+  await reserveSpot(student, classSession);
+  await updateClass(coach, classSession, { startTime: '00:00' });
   await app.launch(student);
   await expect(app.getText('Fundamentals')).toBeVisible();
   await app.setOffline(true);

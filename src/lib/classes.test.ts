@@ -25,6 +25,7 @@ test.each([
   ['a booked class over a picked one', { hour: 10, ...BOOKED }, { hour: 12, ...PICKED }, '10:00'],
   ['a past class over a coming one', { hour: 12, ...PICKED }, { hour: 18, ...BOOKED }, '12:00'],
   ['the next class if none has begun', { hour: 18, ...BOOKED }, { hour: 20, ...BOOKED }, '18:00'],
+  ['no class that is hours away', { hour: 20, ...BOOKED }, { hour: 21, ...PICKED }, undefined],
   ['no class of other people', { hour: 12 }, { hour: 18 }, undefined],
 ])('at 17:20, a log suggests %s', (_name, first, second, expected) => {
   const classes = [buildClass(first), buildClass(second)];

@@ -1,5 +1,7 @@
 import type { ClassResponse, ReservationResponse } from '@/api/generated';
 
+const MAX_SUGGESTION_LEAD_MS = 2 * 60 * 60_000;
+
 /** The number of classes that Add Class and Extend create per weekday. */
 export const SERIES_WEEK_COUNT = 8;
 
@@ -39,13 +41,16 @@ export function isOwnClass(classSession: ClassResponse): boolean {
 
 /**
  * Returns the class that a new log most likely belongs to: the latest that has begun, or else the
- * next one. In either group, a booked class wins over a picked one. `classes` is in time order.
+ * next one if it starts soon. In either group, a booked class wins over a picked one. `classes` is
+ * in time order.
  */
 export function suggestClassToLog(
   classes: ClassResponse[],
   now: number,
 ): ClassResponse | undefined {
-  const candidates = classes.filter((item) => item.isPicked || isBooked(item));
+  const candidates = classes
+    .filter((item) => item.isPicked || isBooked(item))
+    .filter((item) => Date.parse(item.startsAt) - now <= MAX_SUGGESTION_LEAD_MS);
   const begunClasses = candidates.filter((item) => getClassPhase(item, now) !== 'upcoming');
   const rankedClasses = begunClasses.length > 0 ? begunClasses.reverse() : candidates;
   return rankedClasses.find(isBooked) ?? rankedClasses[0];

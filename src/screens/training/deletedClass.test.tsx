@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { respondTo } from '@/testing/fakeApi';
 import { buildLog } from '@/testing/fixtures';
 import { pressControl, renderApp, typeText } from '@/testing/renderApp';
@@ -30,4 +32,12 @@ test('choosing No class removes the title of a deleted class', async () => {
   await pressControl('Save · +10 XP');
 
   expect(upload.mock.lastCall[0].body.keepsClassName).toBe(false);
+});
+
+test('returning to the log’s date restores its class', async () => {
+  await pressControl('Yesterday', 'radio');
+
+  await pressControl('Today', 'radio');
+
+  expect(screen.getByLabelText('Class, Fundamentals')).toBeOnTheScreen();
 });
