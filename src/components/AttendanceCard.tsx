@@ -6,7 +6,7 @@ import type { AttendanceResponse } from '@/api/generated';
 import { useFormatter } from '@/hooks/useFormatter';
 import { colors, radii, sizes, spacing } from '@/theme';
 
-import { Badge, Card, Column, RowContent, Text } from './ui';
+import { Badge, Card, Column, Row, Text } from './ui';
 
 const STATUS_COLORS = { present: 'success', absent: 'danger' } as const;
 
@@ -17,21 +17,24 @@ export function AttendanceCard({ attendance }: { attendance: AttendanceResponse 
   const { name, date, startTime } = classSession;
   return (
     <Card accessible>
-      <RowContent
-        leading={
-          <Column align="center" justify="center" style={styles.date}>
-            <Text variant="caption" color="muted">
-              {formatter.formatDate(date, 'monthShort')}
-            </Text>
-            <Text variant="section">{formatter.formatDate(date, 'day')}</Text>
+      <Row gap="md">
+        <Column align="center" justify="center" style={styles.date}>
+          <Text variant="caption" color="muted">
+            {formatter.formatDate(date, 'monthShort')}
+          </Text>
+          <Text variant="section">{formatter.formatDate(date, 'day')}</Text>
+        </Column>
+        <Row flex wrap justify="space-between" gap="xs">
+          <Column style={styles.texts}>
+            <Text variant="bodyStrong">{name}</Text>
+            <Text
+              variant="secondary"
+              color="muted"
+            >{`${formatter.formatDate(date, 'weekdayShort')} · ${formatter.formatTime(startTime)}`}</Text>
           </Column>
-        }
-        title={name}
-        subtitle={`${formatter.formatDate(date, 'weekdayShort')} · ${formatter.formatTime(startTime)}`}
-        trailing={
           <Badge color={STATUS_COLORS[status]} label={t(`attendance.statuses.${status}`)} />
-        }
-      />
+        </Row>
+      </Row>
     </Card>
   );
 }

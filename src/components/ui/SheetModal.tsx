@@ -12,6 +12,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { registerOpenSheet } from '@/stores/openSheets';
+import { hideToast } from '@/stores/toast';
 import { colors, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -107,6 +108,7 @@ export function SheetModal({
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     const modal = modalRef.current;
     modal?.present();
     unmountedModalRef.current = null;

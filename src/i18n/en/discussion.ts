@@ -29,7 +29,7 @@ export const discussion = {
     label: 'Post by {{name}}',
     new: 'New post',
   },
-  repliedNotification: '{{name}} replied to a post you follow',
+  repliedNotification: '{{name}} replied in the discussion',
   replies: 'Replies',
   reply: {
     delete: 'Delete reply',

@@ -30,7 +30,7 @@ export const discussion = {
     label: 'Publication de {{name}}',
     new: 'Nouvelle publication',
   },
-  repliedNotification: '{{name}} a répondu à une publication que vous suivez',
+  repliedNotification: '{{name}} a répondu dans la discussion',
   replies: 'Réponses',
   reply: {
     delete: 'Supprimer la réponse',
