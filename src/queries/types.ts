@@ -21,5 +21,5 @@ export interface QueryState<Data> {
 
 export interface ListQueryState<Item> extends QueryState<Item[]> {
   hasNextPage?: boolean;
-  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<QueryState<unknown[]>>;
 }

@@ -5,14 +5,18 @@ import type { ListQueryState } from '@/queries/types';
 
 import { Button } from './Button';
 
-function loadNextPage(query: ListQueryState<unknown>): void {
-  void query.fetchNextPage?.({ cancelRefetch: false });
+async function loadNextPage(query: ListQueryState<unknown>): Promise<void> {
+  const result = await query.fetchNextPage?.({ cancelRefetch: false });
+  // A concurrent refetch replaces the request and adds no page, and FlatList reports its end once.
+  if (result && !result.error && result.data?.length === query.data?.length) {
+    await query.fetchNextPage?.({ cancelRefetch: false });
+  }
 }
 
 /** A list reports its end again after each render, so only the button retries a failed page. */
 export function handleEndReached(query: ListQueryState<unknown>): void {
   if (query.hasNextPage && !query.error) {
-    loadNextPage(query);
+    void loadNextPage(query);
   }
 }
 
