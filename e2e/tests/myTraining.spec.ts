@@ -136,7 +136,7 @@ test('a deleted class offers no retry', async ({ app }) => {
   await app.tapControl(/^Notifications/);
   await app.tapControl(/^Fundamentals moved/);
 
-  await expect(app.getText('This is no longer available.')).toBeVisible();
+  await expect(app.getText('This class is cancelled')).toBeVisible();
   await expect(app.getControl('Try again')).toBeHidden();
 });
 
