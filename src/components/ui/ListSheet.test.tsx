@@ -51,3 +51,13 @@ test('a late layout event from a removed row is ignored', async () => {
 
   expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
 });
+
+test('a slow filter shows progress above the previous results', async () => {
+  await openGamePicker(buildPage(['Game 0']));
+  respondTo('GET /games', new Promise(() => undefined));
+
+  await pressControl('Mount', 'radio');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
